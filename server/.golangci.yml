@@ -1,0 +1,28 @@
+version: '2'
+
+linters:
+  enable:
+    - bodyclose
+    - errorlint
+    - gocritic
+    - lll
+    - modernize
+    - nilerr
+    - revive
+    - sloglint
+    - testifylint
+    - unconvert
+    - unparam
+    - usetesting
+  exclusions:
+    presets:
+      - std-error-handling
+
+formatters:
+  enable:
+    - gofmt
+    - goimports
+  settings:
+    goimports:
+      local-prefixes:
+        - rundum/server

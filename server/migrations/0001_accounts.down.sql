@@ -1,0 +1,1 @@
+DROP TABLE rate_limit_counters, verification_codes, sessions, users;

@@ -1,0 +1,15 @@
+ALTER TABLE users
+    ADD COLUMN sync_sequence       bigint NOT NULL DEFAULT 0,
+    ADD COLUMN sync_schema_version smallint NOT NULL DEFAULT 1;
+
+-- The latest version of each synced row. A null payload is a tombstone.
+CREATE TABLE sync_rows (
+    user_id    uuid NOT NULL REFERENCES users ON DELETE CASCADE,
+    row_id     uuid NOT NULL,
+    sequence   bigint NOT NULL,
+    updated_at bigint NOT NULL,
+    table_name text NOT NULL,
+    payload    jsonb,
+    PRIMARY KEY (user_id, table_name, row_id)
+);
+CREATE UNIQUE INDEX sync_rows_sequence_index ON sync_rows (user_id, sequence);
