@@ -1,0 +1,45 @@
+import { object, type ObjectSchema } from 'yup';
+
+import type { Language, VolumeUnit } from './profile';
+import { createDecimalSchema, createVolumeSchema } from './validation';
+
+export interface Targets {
+  kcalTarget: number;
+  proteinTargetG: number;
+  waterTargetMl: number;
+  stepTarget: number;
+}
+
+export interface DatedTargets extends Targets {
+  effectiveDate: string;
+}
+
+/** The first targets also apply to days before onboarding. */
+export const FIRST_EFFECTIVE_DATE = '1970-01-01';
+
+export const DEFAULT_TARGETS: Targets = {
+  kcalTarget: 2000,
+  proteinTargetG: 80,
+  waterTargetMl: 2000,
+  stepTarget: 10_000,
+};
+
+/** The targets as they were on `date`. `history` is sorted by ascending `effectiveDate`. */
+export function findTargets(history: readonly DatedTargets[], date: string): Targets {
+  return history.findLast((targets) => targets.effectiveDate <= date) ?? DEFAULT_TARGETS;
+}
+
+/** As `Targets`, with the water target in the display unit. */
+export type TargetsInput = Omit<Targets, 'waterTargetMl'> & { waterTarget: number };
+
+export function createTargetsSchema(
+  language: Language,
+  unit: VolumeUnit,
+): ObjectSchema<TargetsInput> {
+  return object({
+    kcalTarget: createDecimalSchema({ language, max: 20_000, unit: 'kcal', isInteger: true }),
+    proteinTargetG: createDecimalSchema({ language, max: 1000, unit: 'g', isInteger: true }),
+    waterTarget: createVolumeSchema(language, unit, 15_000),
+    stepTarget: createDecimalSchema({ language, max: 200_000, isInteger: true }),
+  });
+}

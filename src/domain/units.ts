@@ -1,0 +1,28 @@
+import { roundDecimal } from './numbers';
+import type { VolumeUnit, WeightUnit } from './profile';
+
+const ML_PER_OZ = 29.5735295625;
+const KG_PER_LB = 0.45359237;
+
+/** The volume as displayed: whole millilitres, or US fluid ounces with one decimal. */
+export function convertFromMl(amountMl: number, unit: VolumeUnit): number {
+  return unit === 'ml' ? Math.round(amountMl) : roundDecimal(amountMl / ML_PER_OZ, 1);
+}
+
+export function convertToMl(amount: number, unit: VolumeUnit): number {
+  return Math.round(unit === 'ml' ? amount : amount * ML_PER_OZ);
+}
+
+/** The weight as displayed, with one decimal. */
+export function convertFromKg(weightKg: number, unit: WeightUnit): number {
+  return roundDecimal(unit === 'kg' ? weightKg : weightKg / KG_PER_LB, 1);
+}
+
+export function convertToKg(weight: number, unit: WeightUnit): number {
+  return unit === 'kg' ? weight : weight * KG_PER_LB;
+}
+
+/** As `convertToMl`, but an amount saved as it was displayed keeps `storedMl` exactly. */
+export function convertEditedVolume(amount: number, unit: VolumeUnit, storedMl: number): number {
+  return amount === convertFromMl(storedMl, unit) ? storedMl : convertToMl(amount, unit);
+}

@@ -1,0 +1,75 @@
+import type * as en from '@/locales/en/common';
+
+export const common: typeof en.common = {
+  add: 'Hinzufügen',
+  back: 'Zurück',
+  cancel: 'Abbrechen',
+  close: 'Schließen',
+  continue: 'Weiter',
+  delete: 'Löschen',
+  decrease: 'Verringern',
+  increase: 'Erhöhen',
+  done: 'Fertig',
+  edit: 'Bearbeiten',
+  more: 'Mehr',
+  retry: 'Erneut versuchen',
+  save: 'Speichern',
+  search: 'Suchen',
+  clearSearch: 'Suche leeren',
+  undo: 'Rückgängig',
+  notNow: 'Später',
+  openSettings: 'Einstellungen öffnen',
+  today: 'Heute',
+  yesterday: 'Gestern',
+  tomorrow: 'Morgen',
+  date: 'Datum',
+  chooseDate: 'Datum wählen',
+  previousDay: 'Vorheriger Tag',
+  nextDay: 'Nächster Tag',
+  previousMonth: 'Vorheriger Monat',
+  nextMonth: 'Nächster Monat',
+  goToToday: 'Zu heute springen',
+  clearField: '{{label}} entfernen',
+  minutes: '{{minutes}} min',
+  hours: '{{hours, number}} h',
+  hoursAndMinutes: '{{hours, number}} h {{minutes}} min',
+  thousands: '{{value}}k',
+  millions: '{{value}} Mio.',
+  pageOf: 'Seite {{page}} von {{pageCount}}',
+  discardTitle: 'Änderungen verwerfen?',
+  discardMessage: 'Deine Eingaben sind noch nicht gespeichert.',
+  discard: 'Verwerfen',
+  keepEditing: 'Weiter bearbeiten',
+};
+
+export const tabs: typeof en.tabs = {
+  today: 'Heute',
+  nutrition: 'Ernährung',
+  health: 'Gesundheit',
+  finance: 'Finanzen',
+  goals: 'Ziele',
+};
+
+export const validation: typeof en.validation = {
+  numberRequired: 'Gib eine Zahl ein',
+  decimal: 'Gib eine Zahl mit höchstens 2 Nachkommastellen ein, z. B. 12,5',
+  integer: 'Gib eine ganze Zahl ein, z. B. 250',
+  positive: 'Gib eine Zahl über 0 ein',
+  min: 'Mindestens {{min, number}} {{unitLabel}}',
+  max: 'Höchstens {{max, number}} {{unitLabel}}',
+  maxLength: 'Höchstens {{max, number}} Zeichen',
+  nameRequired: 'Gib einen Namen ein',
+  titleRequired: 'Gib einen Titel ein',
+};
+
+export const errors: typeof en.errors = {
+  saveFailed: 'Das Speichern hat nicht geklappt. Versuch es noch einmal.',
+  crashTitle: 'Da ist etwas schiefgelaufen',
+  crashMessage: 'Alles, was du gespeichert hast, ist noch auf diesem Handy.',
+  databaseTitle: 'Deine Daten lassen sich nicht öffnen',
+  databaseMessage:
+    'Es wurde nichts gelöscht. Prüfe, ob auf deinem Handy Speicher frei ist, und versuch es noch einmal.',
+  notFoundTitle: 'Diese Seite gibt es nicht',
+  notFoundMessage: 'Vielleicht ist der Link veraltet.',
+  notFoundAction: 'Zur Übersicht',
+};

@@ -1,0 +1,3 @@
+import type * as en from '@/locales/en/dataExport';
+
+export const dataExport: typeof en.dataExport = {}; // SLOT

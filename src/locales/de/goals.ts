@@ -1,0 +1,3 @@
+import type * as en from '@/locales/en/goals';
+
+export const goals: typeof en.goals = {}; // SLOT

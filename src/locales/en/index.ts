@@ -1,0 +1,40 @@
+import { account } from './account';
+import { common, errors, tabs, validation } from './common';
+import { dataExport } from './dataExport';
+import { finance } from './finance';
+import { goals } from './goals';
+import { habits } from './habits';
+import { health } from './health';
+import { metrics } from './metrics';
+import { notes } from './notes';
+import { nutrition } from './nutrition';
+import { onboarding } from './onboarding';
+import { plan } from './plan';
+import { reminders } from './reminders';
+import { scanner } from './scanner';
+import { settings } from './settings';
+import { today } from './today';
+import { water } from './water';
+
+export const en = {
+  account,
+  common,
+  dataExport,
+  errors,
+  finance,
+  goals,
+  habits,
+  health,
+  metrics,
+  notes,
+  nutrition,
+  onboarding,
+  plan,
+  reminders,
+  scanner,
+  settings,
+  tabs,
+  today,
+  validation,
+  water,
+};
