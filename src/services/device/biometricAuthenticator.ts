@@ -1,0 +1,3 @@
+import type { BiometricAuthenticator } from '@/services/biometricAuthenticator';
+
+export const createDeviceBiometricAuthenticator = (): BiometricAuthenticator => ({}); // SLOT

@@ -1,0 +1,3 @@
+import type { FileSharing } from '@/services/fileSharing';
+
+export const createDeviceFileSharing = (): FileSharing => ({}); // SLOT

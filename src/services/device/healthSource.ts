@@ -1,0 +1,3 @@
+import type { HealthSource } from '@/services/healthSource';
+
+export const createDeviceHealthSource = (): HealthSource => ({}); // SLOT

@@ -1,0 +1,3 @@
+import type { NotesDatabase } from '@/services/notesDatabase';
+
+export const createDeviceNotesDatabase = (): NotesDatabase => ({}); // SLOT

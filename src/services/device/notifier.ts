@@ -1,0 +1,3 @@
+import type { Notifier } from '@/services/notifier';
+
+export const createDeviceNotifier = (): Notifier => ({}); // SLOT

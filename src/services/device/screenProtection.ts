@@ -1,0 +1,3 @@
+import type { ScreenProtection } from '@/services/screenProtection';
+
+export const createDeviceScreenProtection = (): ScreenProtection => ({}); // SLOT

@@ -1,0 +1,14 @@
+import * as SecureStore from 'expo-secure-store';
+
+import type { KeyValueStore } from '@/services/keyValueStore';
+
+/** Keeps the values out of backups and off other devices. */
+const OPTIONS = { keychainAccessible: SecureStore.WHEN_UNLOCKED_THIS_DEVICE_ONLY };
+
+export function createDeviceSecureStore(): KeyValueStore {
+  return {
+    getItem: (key) => SecureStore.getItemAsync(key, OPTIONS),
+    setItem: (key, value) => SecureStore.setItemAsync(key, value, OPTIONS),
+    removeItem: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
+  };
+}

@@ -1,0 +1,3 @@
+import type { WatchTransport } from '@/services/watchTransport';
+
+export const createDeviceWatchTransport = (): WatchTransport => ({}); // SLOT

@@ -1,0 +1,1 @@
+export type ScreenProtection = object; // SLOT
