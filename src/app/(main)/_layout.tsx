@@ -1,0 +1,16 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { BackgroundTasks } from '@/components/root/BackgroundTasks';
+
+/** A deep link opens above the tabs, so Back leads into the app. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+export default function MainLayout(): ReactElement {
+  return (
+    <>
+      <BackgroundTasks />
+      <Stack screenOptions={{ headerShown: false }} />
+    </>
+  );
+}

@@ -1,0 +1,1 @@
+export const AccountSettingsRow = (): null => null; // SLOT

@@ -1,0 +1,1 @@
+export const QuickExpenseButton = (_props: { date: string }): null => null; // SLOT

@@ -1,0 +1,1 @@
+export const SpendingCard = (_props: { date: string }): null => null; // SLOT

@@ -1,0 +1,1 @@
+export const DueHabitsCard = (_props: { date: string }): null => null; // SLOT

@@ -1,0 +1,1 @@
+export const HealthSummaryCards = (_props: { date: string }): null => null; // SLOT

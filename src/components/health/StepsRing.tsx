@@ -1,0 +1,1 @@
+export const StepsRing = (_props: { date: string }): null => null; // SLOT

@@ -1,0 +1,31 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { Text } from '@/components/ui/Text';
+
+import { goBack } from './goBack';
+
+interface Props extends PropsWithChildren {
+  title?: string;
+  onBack?: () => void;
+}
+
+/** The back button and title of a pushed screen, with `children` as its actions. */
+export function ScreenHeader({ title, onBack = goBack, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="min-h-14 flex-row items-center gap-1 pl-1 pr-3.5">
+      <IconButton icon="chevron-back" accessibilityLabel={t('common.back')} onPress={onBack} />
+      <View className="flex-1">
+        {title !== undefined && (
+          <Text variant="heading" role="heading" numberOfLines={2}>
+            {title}
+          </Text>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export const PlanCard = (_props: { date: string }): null => null; // SLOT

@@ -1,0 +1,21 @@
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+export function FieldError({ error }: { error: string | undefined }): ReactElement | null {
+  useEffect(() => {
+    if (error) AccessibilityInfo.announceForAccessibility(error);
+  }, [error]);
+
+  if (!error) return null;
+  return (
+    <View className="flex-row gap-1">
+      <Icon name="alert-circle" size={16} color="danger" />
+      <Text variant="detail" color="danger" role="alert" className="shrink">
+        {error}
+      </Text>
+    </View>
+  );
+}

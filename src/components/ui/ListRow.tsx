@@ -1,0 +1,76 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { ColorName } from '@/constants/colors';
+
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string;
+  value?: string;
+  valueColor?: ColorName;
+  /** Follows `value` in smaller text. */
+  unit?: string;
+  leading?: ReactNode;
+  /** Inside the row's target, so it must not be a control when the row has `onPress`. */
+  trailing?: ReactNode;
+  hasChevron?: boolean;
+  onPress?: () => void;
+}
+
+const ROW_CLASS = 'min-h-14 flex-row items-center gap-3 py-2';
+
+export function ListRow(props: Props): ReactElement {
+  const {
+    title,
+    titleColor,
+    subtitle,
+    value,
+    valueColor,
+    unit,
+    leading,
+    trailing,
+    hasChevron,
+    onPress,
+  } = props;
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1">
+        <Text color={titleColor} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle !== undefined && (
+          <Text variant="detail" color="muted">
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {value !== undefined && (
+        <Text color={valueColor} isTabular className="max-w-[60%] text-right">
+          {value}
+          {unit !== undefined && <Text variant="detail" color="muted">{` ${unit}`}</Text>}
+        </Text>
+      )}
+      {trailing}
+      {hasChevron && <Icon name="chevron-forward" size={16} color="muted" />}
+    </>
+  );
+  if (!onPress) return <View className={ROW_CLASS}>{content}</View>;
+
+  const valueText = unit ? `${value} ${unit}` : value;
+  const accessibilityLabel = [title, subtitle, valueText].filter(Boolean).join(', ');
+  return (
+    <Touchable
+      accessibilityLabel={accessibilityLabel}
+      onPress={() => onPress()}
+      className={ROW_CLASS}
+    >
+      {content}
+    </Touchable>
+  );
+}

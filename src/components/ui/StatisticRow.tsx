@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Text } from './Text';
+
+export interface Statistic {
+  label: string;
+  value: string;
+  /** Under the value: "over 6 days". */
+  detail?: string;
+}
+
+/** The labelled figures under a chart. They wrap rather than truncate. */
+export function StatisticRow({ statistics }: { statistics: readonly Statistic[] }): ReactElement {
+  return (
+    <View className="flex-row flex-wrap gap-x-3 gap-y-2 border-t border-border pt-3">
+      {statistics.map(({ label, value, detail }) => (
+        <View key={label} accessible className="grow">
+          <Text variant="detail" color="muted">
+            {label}
+          </Text>
+          <Text weight="semibold">{value}</Text>
+          {detail !== undefined && (
+            <Text variant="footnote" color="muted">
+              {detail}
+            </Text>
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}

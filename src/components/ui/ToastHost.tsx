@@ -1,0 +1,74 @@
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import Animated, { FadeIn } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SCREEN_PADDING, SHADOWS, TAB_BAR_HEIGHT } from '@/constants/layout';
+import { useSheetEntries } from '@/context/sheets';
+import { useShowToast, useVisibleToast } from '@/context/toast';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const TOAST_DURATION_MS = 6000;
+const BOTTOM_OFFSET = TAB_BAR_HEIGHT + 24;
+
+export function ToastHost(): ReactElement | null {
+  const { t } = useTranslation();
+  const toast = useVisibleToast();
+  const showToast = useShowToast();
+  const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => state.height);
+  const isSheetOpen = useSheetEntries().some((entry) => !entry.isClosing);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timer = setTimeout(() => showToast(null), TOAST_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [toast, showToast]);
+
+  if (!toast) return null;
+  const { message, onUndo } = toast;
+  const position = isSheetOpen
+    ? { top: insets.top + 8 }
+    : { bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET };
+  return (
+    <Animated.View
+      entering={FadeIn.duration(150)}
+      style={{ position: 'absolute', left: SCREEN_PADDING, right: SCREEN_PADDING, ...position }}
+    >
+      <View
+        className="min-h-12 flex-row items-center rounded-control bg-toast pl-4"
+        style={SHADOWS.floating}
+      >
+        <Text
+          variant="label"
+          weight="medium"
+          color="onToast"
+          role="status"
+          numberOfLines={3}
+          className="flex-1 py-3 pr-3"
+        >
+          {message}
+        </Text>
+        {onUndo && (
+          <Touchable
+            accessibilityLabel={t('common.undo')}
+            onPress={() => {
+              showToast(null);
+              onUndo();
+            }}
+            className="justify-center self-stretch pl-1 pr-4"
+          >
+            <Text variant="label" color="toastAction">
+              {t('common.undo')}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </Animated.View>
+  );
+}
