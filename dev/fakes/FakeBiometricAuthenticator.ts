@@ -1,0 +1,6 @@
+import type { BiometricAuthenticator } from '@/services/biometricAuthenticator';
+
+export type FakeBiometricAuthenticator = BiometricAuthenticator;
+export const createFakeBiometricAuthenticator = (
+  ..._args: unknown[]
+): FakeBiometricAuthenticator => ({}); // SLOT

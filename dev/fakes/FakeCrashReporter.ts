@@ -1,0 +1,6 @@
+import type { CrashReporter } from '@/services/crashReporter';
+
+export type FakeCrashReporter = CrashReporter;
+export const createFakeCrashReporter = (..._args: unknown[]): FakeCrashReporter => ({
+  reportError: () => undefined,
+}); // SLOT

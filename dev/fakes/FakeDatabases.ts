@@ -1,0 +1,68 @@
+import { drizzle } from 'drizzle-orm/sql-js';
+
+import { DRIZZLE_OPTIONS, type Database, type Databases } from '@/services/databases';
+
+import type { FakeDevice } from './FakeDevice';
+import { createPersistentFakeState, type FakeState } from './FakeState';
+
+export const DATABASE_FAILURES = ['none', 'open', 'read', 'write'] as const;
+export const MAIN_DATABASE_FILE = 'rundum.db';
+
+export interface FakeDatabases extends Databases {
+  failure: FakeState<(typeof DATABASE_FAILURES)[number]>;
+  openDatabase: (fileName: string) => Promise<Database>;
+  deleteDatabase: (fileName: string) => void;
+  /** Resolves when every write so far has reached the device's files. */
+  flushWrites: () => Promise<void>;
+}
+
+/** Real SQLite through sql.js, in memory and exported to the device's files after each write. */
+export function createFakeDatabases(device: FakeDevice): FakeDatabases {
+  const failure: FakeDatabases['failure'] = createPersistentFakeState<
+    (typeof DATABASE_FAILURES)[number]
+  >(device, 'databaseFailure', 'none');
+  const openDatabases = new Map<string, Database>();
+  const pendingExports = new Map<string, () => Uint8Array>();
+  let lastFlush: Promise<unknown> = Promise.resolve();
+
+  async function flushWrites(): Promise<void> {
+    const fileWrites = [...pendingExports].map(([fileName, exportBytes]) =>
+      device.files.set(fileName, exportBytes()),
+    );
+    pendingExports.clear();
+    lastFlush = Promise.all([lastFlush, ...fileWrites]);
+    await lastFlush;
+  }
+
+  function connectDatabase(fileName: string): Database {
+    const connection = new device.sqlJs.Database(device.files.get(fileName));
+    function logQuery(query: string): void {
+      const operation = /^\s*select/i.test(query) ? 'read' : 'write';
+      if (failure.getValue() === operation) throw new Error(`simulated ${operation} failure`);
+      if (operation === 'read') return;
+      if (pendingExports.size === 0) setTimeout(() => void flushWrites());
+      pendingExports.set(fileName, () => connection.export());
+    }
+    return drizzle(connection, { ...DRIZZLE_OPTIONS, logger: { logQuery } });
+  }
+
+  function openDatabase(fileName: string): Promise<Database> {
+    if (failure.getValue() === 'open') return Promise.reject(new Error('simulated open failure'));
+    const database = openDatabases.get(fileName) ?? connectDatabase(fileName);
+    openDatabases.set(fileName, database);
+    return Promise.resolve(database);
+  }
+
+  return {
+    failure,
+    flushWrites,
+    openDatabase,
+    openMainDatabase: () => openDatabase(MAIN_DATABASE_FILE),
+    openHealthCacheDatabase: () => openDatabase('health-cache.db'),
+    deleteDatabase: (fileName) => {
+      openDatabases.delete(fileName);
+      pendingExports.delete(fileName);
+      device.files.delete(fileName);
+    },
+  };
+}

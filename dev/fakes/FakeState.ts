@@ -1,0 +1,35 @@
+import { createEmitter, type Emitter } from '@/domain/emitter';
+
+import type { FakeDevice } from './FakeDevice';
+
+/** An observable value of a fake, which tests and the control panel read and set. */
+export interface FakeState<Value> {
+  getValue: () => Value;
+  setValue: (value: Value) => void;
+  subscribe: Emitter<Value>['subscribe'];
+}
+
+export function createFakeState<Value>(initialValue: Value): FakeState<Value> {
+  const changes = createEmitter<Value>();
+  let currentValue = initialValue;
+  return {
+    getValue: () => currentValue,
+    setValue: (value) => {
+      currentValue = value;
+      changes.emit(value);
+    },
+    subscribe: changes.subscribe,
+  };
+}
+
+/** A JSON value that survives a restart. */
+export function createPersistentFakeState<Value>(
+  device: FakeDevice,
+  key: string,
+  defaultValue: Value,
+): FakeState<Value> {
+  const storedJson = device.values.get(key);
+  const state = createFakeState(storedJson ? (JSON.parse(storedJson) as Value) : defaultValue);
+  state.subscribe((value) => device.values.set(key, JSON.stringify(value)));
+  return state;
+}

@@ -1,0 +1,4 @@
+import type { WatchTransport } from '@/services/watchTransport';
+
+export type FakeWatchTransport = WatchTransport;
+export const createFakeWatchTransport = (..._args: unknown[]): FakeWatchTransport => ({}); // SLOT

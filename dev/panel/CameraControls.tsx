@@ -1,0 +1,3 @@
+import type { ControlsProps } from './controls';
+
+export const CameraControls = (_props: ControlsProps): null => null; // SLOT

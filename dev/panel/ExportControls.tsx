@@ -1,0 +1,3 @@
+import type { ControlsProps } from './controls';
+
+export const ExportControls = (_props: ControlsProps): null => null; // SLOT

@@ -1,0 +1,3 @@
+import type { ControlsProps } from './controls';
+
+export const HealthControls = (_props: ControlsProps): null => null; // SLOT

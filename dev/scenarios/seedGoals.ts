@@ -1,0 +1,3 @@
+import type { SeedContext } from './seeding';
+
+export function seedGoals(_context: SeedContext): void {} // SLOT

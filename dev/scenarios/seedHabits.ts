@@ -1,0 +1,3 @@
+import type { SeedContext } from './seeding';
+
+export function seedHabits(_context: SeedContext): void {} // SLOT

@@ -1,0 +1,3 @@
+import type { SeedContext } from './seeding';
+
+export function seedHealth(_context: SeedContext): void {} // SLOT
