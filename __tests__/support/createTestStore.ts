@@ -1,0 +1,26 @@
+import { openStore } from '@/storage/openStore';
+
+import { createFakeDatabases } from '../../dev/fakes/FakeDatabases';
+import { createMemoryDevice } from '../../dev/fakes/FakeDevice';
+import { createClock } from '@/services/clock';
+
+/** Friday, in the tests' zone Europe/Berlin. */
+export const DEFAULT_NOW = '2027-01-22T14:00:00';
+
+/** An empty, migrated database on a clock that stands still until `setTime`. */
+export async function createTestStore(now = DEFAULT_NOW) {
+  let time = Date.parse(now);
+  const databases = createFakeDatabases(await createMemoryDevice());
+  const store = await openStore({
+    databases,
+    clock: createClock(() => time),
+    createId: () => crypto.randomUUID(),
+  });
+  return {
+    store,
+    databases,
+    setTime: (isoTime: string) => {
+      time = Date.parse(isoTime);
+    },
+  };
+}

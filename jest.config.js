@@ -1,0 +1,36 @@
+// The date tests assert daylight saving transitions of this zone.
+process.env.TZ = 'Europe/Berlin';
+
+const esmPackages = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@gorhom',
+  '@kingstinct',
+  '@sentry/react-native',
+  'standard-navigation',
+  'nativewind',
+  'react-freeze',
+  'd3-',
+  'internmap',
+  'uuid',
+];
+
+const createProject = (displayName, platform, testMatch) => ({
+  displayName,
+  preset: `jest-expo/${platform}`,
+  testMatch,
+  resolver: '<rootDir>/__tests__/support/resolver.js',
+  transformIgnorePatterns: [`/node_modules/(?!(${esmPackages.join('|')}))`],
+  setupFiles: ['<rootDir>/__tests__/support/setupNativeModules.js'],
+});
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    createProject('unit', 'ios', ['<rootDir>/{src,dev,modules,plugins}/**/*.test.{ts,tsx}']),
+    createProject('ios', 'ios', ['<rootDir>/__tests__/**/*.test.{ts,tsx}']),
+    createProject('android', 'android', ['<rootDir>/__tests__/**/*.test.tsx']),
+  ],
+};
