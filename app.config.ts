@@ -1,19 +1,44 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { version } from './package.json';
+import englishTexts from './src/locales/en/native.json';
+
 const LIGHT_BACKGROUND = '#F7F8FA';
 const DARK_BACKGROUND = '#1C1C1E';
+const ACCENT = '#2B7530';
 const APPLICATION_ID = 'app.rundum';
+
+const HEALTH_PERMISSIONS = [
+  'STEPS',
+  'ACTIVE_CALORIES_BURNED',
+  'SLEEP',
+  'EXERCISE',
+  'WEIGHT',
+  'BODY_FAT',
+].map((recordType) => `android.permission.health.READ_${recordType}`);
+
+/** Libraries and the Expo template declare these, but the app uses none of them. */
+const UNUSED_PERMISSIONS = [
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
+  'READ_MEDIA_IMAGES',
+  'RECORD_AUDIO',
+  'SYSTEM_ALERT_WINDOW',
+].map((name) => `android.permission.${name}`);
+
+const usageTexts = englishTexts.ios;
 
 const config: ExpoConfig = {
   name: 'Rundum',
   slug: 'rundum',
   scheme: 'rundum',
-  version: '1.0.0',
+  version,
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID },
+  locales: { de: './src/locales/de/native.json', en: './src/locales/en/native.json' },
+  ios: { bundleIdentifier: APPLICATION_ID, appleTeamId: process.env.APPLE_TEAM_ID },
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: {
@@ -21,6 +46,8 @@ const config: ExpoConfig = {
       monochromeImage: './assets/monochrome-icon.png',
       backgroundColor: LIGHT_BACKGROUND,
     },
+    permissions: HEALTH_PERMISSIONS,
+    blockedPermissions: UNUSED_PERMISSIONS,
   },
   plugins: [
     ['expo-router', { sitemap: false }],
@@ -33,6 +60,33 @@ const config: ExpoConfig = {
         dark: { image: './assets/splash-dark.png', backgroundColor: DARK_BACKGROUND },
       },
     ],
+    ['expo-localization', { supportedLocales: ['en', 'de'] }],
+    // Health Connect needs Android 8.
+    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    'react-native-health-connect',
+    [
+      '@kingstinct/react-native-healthkit',
+      {
+        background: false,
+        NSHealthShareUsageDescription: usageTexts.NSHealthShareUsageDescription,
+        // App Store validation demands this text even from an app that never writes.
+        NSHealthUpdateUsageDescription: usageTexts.NSHealthUpdateUsageDescription,
+      },
+    ],
+    './plugins/withHealthPrivacyRoute',
+    [
+      'expo-camera',
+      {
+        cameraPermission: usageTexts.NSCameraUsageDescription,
+        microphonePermission: false,
+        recordAudioAndroid: false,
+      },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT }],
+    ['expo-sqlite', { useSQLCipher: true }],
+    ['expo-local-authentication', { faceIDPermission: usageTexts.NSFaceIDUsageDescription }],
+    './plugins/withBackupRules',
+    '@bacons/apple-targets',
   ],
 };
 

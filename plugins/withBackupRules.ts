@@ -1,0 +1,5 @@
+import type { ConfigPlugin } from 'expo/config-plugins';
+
+const withBackupRules: ConfigPlugin = (config) => config; // SLOT
+
+export default withBackupRules;
