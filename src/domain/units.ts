@@ -1,4 +1,4 @@
-import { roundDecimal } from './numbers';
+import { roundDecimal, sumValues } from './numbers';
 import type { VolumeUnit, WeightUnit } from './profile';
 
 const ML_PER_OZ = 29.5735295625;
@@ -25,4 +25,17 @@ export function convertToKg(weight: number, unit: WeightUnit): number {
 /** As `convertToMl`, but an amount saved as it was displayed keeps `storedMl` exactly. */
 export function convertEditedVolume(amount: number, unit: VolumeUnit, storedMl: number): number {
   return amount === convertFromMl(storedMl, unit) ? storedMl : convertToMl(amount, unit);
+}
+
+/**
+ * Adds up stored volumes without their rounding to whole millilitres, which would make four
+ * entries of 8 oz (237 ml each) total 32.1 oz.
+ */
+export function sumVolumesMl(amountsMl: readonly number[], unit: VolumeUnit): number {
+  if (unit === 'ml') return sumValues(amountsMl);
+  const unroundedAmountsMl = amountsMl.map((amountMl) => {
+    const displayedMl = convertFromMl(amountMl, 'oz') * ML_PER_OZ;
+    return Math.round(displayedMl) === amountMl ? displayedMl : amountMl;
+  });
+  return Math.round(sumValues(unroundedAmountsMl));
 }
