@@ -1,6 +1,7 @@
 import { object, type ObjectSchema } from 'yup';
 
 import type { Language, VolumeUnit } from './profile';
+import { convertFromMl, convertToMl } from './units';
 import { createDecimalSchema, createVolumeSchema } from './validation';
 
 export interface Targets {
@@ -24,6 +25,12 @@ export const DEFAULT_TARGETS: Targets = {
   stepTarget: 10_000,
 };
 
+/** What onboarding suggests: the defaults, with a round water target in `unit`. */
+export function getSuggestedTargets(unit: VolumeUnit): Targets {
+  if (unit === 'ml') return DEFAULT_TARGETS;
+  return { ...DEFAULT_TARGETS, waterTargetMl: convertToMl(64, 'oz') };
+}
+
 /** The targets as they were on `date`. `history` is sorted by ascending `effectiveDate`. */
 export function findTargets(history: readonly DatedTargets[], date: string): Targets {
   return history.findLast((targets) => targets.effectiveDate <= date) ?? DEFAULT_TARGETS;
@@ -31,6 +38,16 @@ export function findTargets(history: readonly DatedTargets[], date: string): Tar
 
 /** As `Targets`, with the water target in the display unit. */
 export type TargetsInput = Omit<Targets, 'waterTargetMl'> & { waterTarget: number };
+
+export function toTargetsInput(targets: Targets, unit: VolumeUnit): TargetsInput {
+  const { kcalTarget, proteinTargetG, waterTargetMl, stepTarget } = targets;
+  return {
+    kcalTarget,
+    proteinTargetG,
+    stepTarget,
+    waterTarget: convertFromMl(waterTargetMl, unit),
+  };
+}
 
 export function createTargetsSchema(
   language: Language,

@@ -1,12 +1,18 @@
-import { createTargetsSchema, type TargetsInput } from '@/domain/targets';
-import { convertFromMl, convertEditedVolume } from '@/domain/units';
+import {
+  createTargetsSchema,
+  findTargets,
+  getSuggestedTargets,
+  toTargetsInput,
+  type TargetsInput,
+} from '@/domain/targets';
+import { convertEditedVolume } from '@/domain/units';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useStoreWrite } from '@/hooks/useStoreWrite';
 import { useValidatedForm, type ValidatedForm } from '@/hooks/useValidatedForm';
 import { saveTargets } from '@/storage/settings/targets';
 
 import { useProfile } from './useProfile';
-import { useTargets } from './useTargets';
+import { useTargetHistory } from './useTargets';
 
 export type TargetsForm = ValidatedForm<Record<keyof TargetsInput, string>>;
 
@@ -14,15 +20,18 @@ export type TargetsForm = ValidatedForm<Record<keyof TargetsInput, string>>;
 export function useTargetsForm(effectiveDate: string, onSaved: () => void): TargetsForm {
   const { language, unitVolume } = useProfile();
   const { formatInput } = useFormatter();
-  const targets = useTargets(effectiveDate);
+  const history = useTargetHistory();
+  const targets =
+    history.length > 0 ? findTargets(history, effectiveDate) : getSuggestedTargets(unitVolume);
+  const values = toTargetsInput(targets, unitVolume);
   const writeStore = useStoreWrite();
 
   return useValidatedForm({
     defaultValues: {
-      kcalTarget: formatInput(targets.kcalTarget),
-      proteinTargetG: formatInput(targets.proteinTargetG),
-      waterTarget: formatInput(convertFromMl(targets.waterTargetMl, unitVolume)),
-      stepTarget: formatInput(targets.stepTarget),
+      kcalTarget: formatInput(values.kcalTarget),
+      proteinTargetG: formatInput(values.proteinTargetG),
+      waterTarget: formatInput(values.waterTarget),
+      stepTarget: formatInput(values.stepTarget),
     },
     schema: createTargetsSchema(language, unitVolume),
     onSubmit: ({ waterTarget, ...otherTargets }) => {

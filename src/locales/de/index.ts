@@ -1,5 +1,6 @@
 import { account } from './account';
 import { common, errors, tabs, validation } from './common';
+import { currencies } from './currencies';
 import { dataExport } from './dataExport';
 import { finance } from './finance';
 import { goals } from './goals';
@@ -10,6 +11,7 @@ import { notes } from './notes';
 import { nutrition } from './nutrition';
 import { onboarding } from './onboarding';
 import { plan } from './plan';
+import { privacy } from './privacy';
 import { reminders } from './reminders';
 import { scanner } from './scanner';
 import { settings } from './settings';
@@ -19,6 +21,7 @@ import { water } from './water';
 export const de = {
   account,
   common,
+  currencies,
   dataExport,
   errors,
   finance,
@@ -30,6 +33,7 @@ export const de = {
   nutrition,
   onboarding,
   plan,
+  privacy,
   reminders,
   scanner,
   settings,

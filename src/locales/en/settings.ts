@@ -1,1 +1,32 @@
-export const settings = { title: 'Settings' }; // SLOT
+export const settings = {
+  title: 'Settings',
+  language: 'Language',
+  appearance: 'Appearance',
+  themes: { system: 'System', light: 'Light', dark: 'Dark' },
+  targets: 'Daily targets',
+  targetsNote: 'New targets apply from today. Earlier days keep theirs.',
+  units: 'Units and currency',
+  currency: 'Currency',
+  currencyNote: 'Amounts you have entered are not converted. Only the currency sign changes.',
+  currencySearch: 'Search currencies',
+  currencyNoResults: 'No currency found',
+  currencyNoResultsMessage: 'Search by name or by code, like EUR.',
+  data: 'Your data',
+  notes: 'Notes',
+  notesDetail: 'Locked, and only on this phone',
+  export: 'Export',
+  exportDetail: 'As JSON or CSV',
+  about: 'About Rundum',
+  credits: 'Sources and licences',
+  version: 'Version',
+  disclaimer:
+    'Rundum gives no medical or financial advice. Health and finance figures serve only your personal organisation.',
+  creditDetails: {
+    foodData: 'Product data for barcodes',
+    foodDatabaseLicence: 'Licence of the product database',
+    foodContentsLicence: 'Licence of its contents',
+    currencyNames: 'Currency names · Unicode License',
+    typeface: 'Typeface · SIL Open Font License',
+    icons: 'Icons · MIT License',
+  },
+};

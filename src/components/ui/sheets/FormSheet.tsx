@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { useCurrentSheet, useSheets } from '@/context/sheets';
 import type { FormStatus } from '@/hooks/useValidatedForm';
 
-import { ConfirmSheet } from './ConfirmSheet';
+import { DiscardSheet } from './DiscardSheet';
 import { Sheet, type SheetProps } from './Sheet';
 
 interface Props extends Pick<SheetProps, 'title' | 'subtitle' | 'children'> {
@@ -24,15 +24,7 @@ export function FormSheet({ form, submitLabel, onDelete, ...sheetProps }: Props)
   const { closeSheet } = useCurrentSheet();
 
   function confirmDiscard(): void {
-    openSheet(
-      <ConfirmSheet
-        title={t('common.discardTitle')}
-        message={t('common.discardMessage')}
-        confirmLabel={t('common.discard')}
-        cancelLabel={t('common.keepEditing')}
-        onConfirm={closeSheet}
-      />,
-    );
+    openSheet(<DiscardSheet onDiscard={closeSheet} />);
   }
 
   function handleDelete(): void {
