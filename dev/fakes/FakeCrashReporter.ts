@@ -1,6 +1,20 @@
 import type { CrashReporter } from '@/services/crashReporter';
 
-export type FakeCrashReporter = CrashReporter;
-export const createFakeCrashReporter = (..._args: unknown[]): FakeCrashReporter => ({
-  reportError: () => undefined,
-}); // SLOT
+import { createFakeState, type FakeState } from './FakeState';
+
+export interface FakeCrashReporter extends CrashReporter {
+  /** Oldest first. */
+  errors: FakeState<unknown[]>;
+  lastRoutePattern: FakeState<string | null>;
+}
+
+export function createFakeCrashReporter(): FakeCrashReporter {
+  const errors = createFakeState<unknown[]>([]);
+  const lastRoutePattern = createFakeState<string | null>(null);
+  return {
+    errors,
+    lastRoutePattern,
+    reportError: (error) => errors.setValue([...errors.getValue(), error]),
+    recordNavigation: lastRoutePattern.setValue,
+  };
+}
