@@ -1,4 +1,16 @@
 import type { ScreenProtection } from '@/services/screenProtection';
 
-export type FakeScreenProtection = ScreenProtection;
-export const createFakeScreenProtection = (..._args: unknown[]): FakeScreenProtection => ({}); // SLOT
+import { createFakeState, type FakeState } from './FakeState';
+
+export interface FakeScreenProtection extends ScreenProtection {
+  isEnabled: FakeState<boolean>;
+}
+
+export function createFakeScreenProtection(): FakeScreenProtection {
+  const isEnabled = createFakeState(false);
+  return {
+    isEnabled,
+    enableProtection: () => Promise.resolve(isEnabled.setValue(true)),
+    disableProtection: () => Promise.resolve(isEnabled.setValue(false)),
+  };
+}

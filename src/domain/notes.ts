@@ -1,0 +1,59 @@
+import { groupItems } from './collections';
+import { countDaysBetween, getMonth, toLocalDate } from './dates';
+import { createSearchMatcher } from './search';
+
+const RECENT_DAY_COUNT = 7;
+const MAX_PREVIEW_LENGTH = 200;
+
+export interface NoteText {
+  title: string;
+  body: string;
+}
+
+export interface Note extends NoteText {
+  id: string;
+  updatedAt: number;
+}
+
+export interface NoteGroup {
+  /** "today", "recent" for the seven days before, or a month as `YYYY-MM`. */
+  period: string;
+  notes: Note[];
+}
+
+export function isBlankNote({ title, body }: NoteText): boolean {
+  return title.trim() === '' && body.trim() === '';
+}
+
+export function searchNotes(notes: Note[], query: string): Note[] {
+  if (query.trim() === '') return notes;
+  const matchesQuery = createSearchMatcher(query);
+  return notes.filter(({ title, body }) => matchesQuery(`${title}\n${body}`));
+}
+
+/**
+ * A note without a title is headed by its first line. The excerpt is the text after the heading,
+ * from the first line that contains a word of `query`.
+ */
+export function getNotePreview(note: NoteText, query = ''): { heading: string; excerpt: string } {
+  const [heading = '', ...lines] = [note.title, ...note.body.split('\n')]
+    .map((line) => line.trim())
+    .filter((line) => line !== '');
+  const wordMatchers = query.trim().split(/\s+/).map(createSearchMatcher);
+  const matchIndex = lines.findIndex((line) => wordMatchers.some((matches) => matches(line)));
+  return {
+    heading: heading.slice(0, MAX_PREVIEW_LENGTH),
+    excerpt: lines.slice(Math.max(matchIndex, 0)).join(' · ').slice(0, MAX_PREVIEW_LENGTH),
+  };
+}
+
+function getPeriod(date: string, today: string): string {
+  if (date >= today) return 'today';
+  return countDaysBetween(date, today) <= RECENT_DAY_COUNT ? 'recent' : getMonth(date);
+}
+
+/** Groups by the time of the last edit, in the order of `notes`. */
+export function groupNotesByPeriod(notes: Note[], today: string): NoteGroup[] {
+  const groups = groupItems(notes, (note) => getPeriod(toLocalDate(note.updatedAt), today));
+  return [...groups].map(([period, groupNotes]) => ({ period, notes: groupNotes }));
+}

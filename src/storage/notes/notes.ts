@@ -1,0 +1,48 @@
+import { desc, eq, sql } from 'drizzle-orm';
+
+import { isBlankNote, type Note, type NoteText } from '@/domain/notes';
+import { definePreparedQuery } from '@/storage/preparedQueries';
+import type { Store } from '@/storage/store';
+
+import { notes } from './schema';
+
+const getUpsertQuery = definePreparedQuery((database) =>
+  database
+    .insert(notes)
+    .values({
+      id: sql.placeholder('id'),
+      title: sql.placeholder('title'),
+      body: sql.placeholder('body'),
+      updatedAt: sql.placeholder('updatedAt'),
+    })
+    .onConflictDoUpdate({
+      target: notes.id,
+      set: {
+        title: sql`excluded.title`,
+        body: sql`excluded.body`,
+        updatedAt: sql`excluded.updated_at`,
+      },
+    })
+    .prepare(),
+);
+
+/** Last edited first. */
+export function listNotes(store: Store): Note[] {
+  return store.database.select().from(notes).orderBy(desc(notes.updatedAt)).all();
+}
+
+export function findNote(store: Store, id: string): Note | undefined {
+  return store.database.select().from(notes).where(eq(notes.id, id)).all()[0];
+}
+
+export function deleteNote(store: Store, id: string): void {
+  store.database.delete(notes).where(eq(notes.id, id)).run();
+  store.markChanged(notes);
+}
+
+/** Inserts or updates the note. A note without text is not kept. */
+export function saveNote(store: Store, id: string, { title, body }: NoteText): void {
+  if (isBlankNote({ title, body })) return deleteNote(store, id);
+  getUpsertQuery(store).run({ id, title, body, updatedAt: store.getTime() });
+  store.markChanged(notes);
+}
