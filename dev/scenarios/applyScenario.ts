@@ -8,6 +8,7 @@ import { saveTargets } from '@/storage/settings/targets';
 import type { FakeServices } from '../fakes/createFakeServices';
 import { connectHealth } from './connectHealth';
 import { seedHistory } from './seedHistory';
+import { seedNotes } from './seedNotes';
 
 export const SCENARIOS = ['fresh-install', 'onboarded', 'demo', 'ten-years'] as const;
 export type Scenario = (typeof SCENARIOS)[number];
@@ -42,4 +43,5 @@ export async function applyScenario(services: FakeServices, scenario: Scenario):
     seed: 1,
   });
   await connectHealth(services, store);
+  await seedNotes(services, language);
 }
