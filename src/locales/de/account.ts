@@ -1,3 +1,174 @@
 import type * as en from '@/locales/en/account';
 
-export const account: typeof en.account = {}; // SLOT
+export const account: typeof en.account = {
+  title: 'Konto',
+  signIn: 'Anmelden',
+  signInAgain: 'Erneut anmelden',
+  signUp: 'Konto erstellen',
+  signedInAs: 'Angemeldet als {{email}}',
+  settingsHint: 'Anmelden für Backup und Abgleich',
+  intro: {
+    title: 'Sichern und abgleichen',
+    message:
+      'Mit einem Konto sind deine Daten gesichert und auf all deinen Handys gleich. Rundum funktioniert auch ohne.',
+  },
+  scope: {
+    syncedTitle: 'In deinem Backup',
+    syncedMessage: 'Plan, Essen, Wasser, Finanzen, Ziele, Gewohnheiten und Einstellungen',
+    localTitle: 'Geht nie an den Server',
+    localMessage: 'Notizen und Gesundheitswerte, auch selbst eingetragene',
+  },
+  form: {
+    email: 'E-Mail',
+    password: 'Passwort',
+    newPassword: 'Neues Passwort',
+    passwordHint: 'Mindestens {{min}} Zeichen',
+    showPassword: 'Passwort anzeigen',
+    hidePassword: 'Passwort verbergen',
+    code: '6-stelliger Code',
+    signInMessage: 'Hol dein Backup auf dieses Handy und halte es aktuell.',
+    signUpMessage: 'Du bekommst einen Code per E-Mail, um deine Adresse zu bestätigen.',
+    forgotPassword: 'Passwort vergessen?',
+    forgotPasswordMessage: 'Du bekommst einen Code per E-Mail und legst damit ein neues fest.',
+    sendCode: 'Code senden',
+    codeTitle: 'Schau ins Postfach',
+    codeMessage: 'Wir haben eine E-Mail an {{email}} geschickt. Der Code gilt 15 Minuten.',
+    confirmCode: 'Bestätigen',
+    savePassword: 'Speichern und anmelden',
+    resendCode: 'Neuen Code senden',
+    codeResent: 'Ein neuer Code ist unterwegs',
+    switchToSignUp: 'Neues Konto erstellen',
+    switchToSignIn: 'Ich habe schon ein Konto',
+  },
+  validation: {
+    email: 'Gib eine E-Mail-Adresse ein, etwa name@example.com',
+    passwordRequired: 'Gib dein Passwort ein',
+    passwordMinLength: 'Verwende mindestens {{min}} Zeichen',
+    code: 'Gib die 6 Ziffern aus der E-Mail ein',
+  },
+  failures: {
+    offline: 'Du bist offline. Verbinde dich mit dem Internet und versuch es noch einmal.',
+    unreachable: 'Der Server ist nicht erreichbar. Versuch es gleich noch einmal.',
+    serverError: 'Der Server hat gerade ein Problem. Versuch es gleich noch einmal.',
+    unauthorized: 'Deine Anmeldung ist abgelaufen. Melde dich bitte erneut an.',
+    upgradeRequired: 'Aktualisiere Rundum und versuch es dann noch einmal.',
+    invalidCredentials: 'E-Mail-Adresse oder Passwort stimmt nicht.',
+    invalidCode:
+      'Der Code stimmt nicht oder gilt nicht mehr. Prüf ihn oder fordere einen neuen an.',
+    invalidRequest: 'Der Server hat das nicht angenommen. Prüf bitte die E-Mail-Adresse.',
+    rateLimited: 'Zu viele Versuche. In {{duration}} geht es wieder.',
+    unexpected: 'Das hat nicht geklappt. Versuch es bitte noch einmal.',
+  },
+  states: {
+    synced: { title: 'Alles gesichert', message: 'Neue Einträge werden automatisch gesichert.' },
+    syncing: { title: 'Abgleich läuft …', message: 'Du kannst Rundum dabei weiter nutzen.' },
+    waiting: { title: 'Änderungen warten', message: 'Sie werden gleich gesichert.' },
+    offline: {
+      title: 'Offline',
+      message:
+        'Deine Änderungen bleiben auf diesem Handy und werden gesichert, sobald du wieder online bist.',
+    },
+    failed: {
+      title: 'Abgleich unterbrochen',
+      message: 'Deine Änderungen bleiben auf diesem Handy. Rundum versucht es von selbst wieder.',
+    },
+    expired: {
+      title: 'Backup pausiert',
+      message:
+        'Melde dich erneut an, damit das Backup weiterläuft. Deine Änderungen bleiben auf diesem Handy.',
+    },
+    upgradeRequired: {
+      title: 'Update nötig',
+      message:
+        'Ein anderes Handy nutzt eine neuere Version von Rundum. Aktualisiere die App, damit der Abgleich weiterläuft.',
+    },
+    settingsDiffer: {
+      title: 'Noch eine Frage',
+      message: 'Dieses Handy und dein Konto haben verschiedene Einstellungen.',
+    },
+    rejected: {
+      title: 'Teilweise gesichert',
+      message: 'Der Server hat nicht alle Änderungen angenommen. Sie bleiben auf diesem Handy.',
+    },
+  },
+  status: {
+    lastBackup: 'Letztes Backup',
+    waiting: 'Offen',
+    rejected: 'Abgelehnt',
+    syncNow: 'Jetzt abgleichen',
+    review: 'Ansehen',
+    pullProgress: '{{rowCount, number}} Einträge empfangen',
+    pushProgress: '{{rowCount, number}} Einträge gesichert',
+    notBackedUp_one: '{{count, number}} Änderung auf diesem Handy ist nicht gesichert.',
+    notBackedUp_other: '{{count, number}} Änderungen auf diesem Handy sind nicht gesichert.',
+  },
+  rejections: {
+    title: 'Abgelehnte Änderungen',
+    hint: 'Bearbeite einen Eintrag oder tippe auf „Jetzt abgleichen“, um ihn erneut zu senden.',
+    more: 'und {{rowCount, number}} weitere',
+  },
+  tables: {
+    profiles: 'Einstellungen',
+    daily_targets: 'Tagesziele',
+    plan_items: 'Planeintrag',
+    foods: 'Lebensmittel',
+    food_entries: 'Essen',
+    water_entries: 'Wasser',
+    transactions: 'Buchung',
+    categories: 'Kategorie',
+    budgets: 'Budget',
+    recurring_entries: 'Wiederkehrende Buchung',
+    goals: 'Ziel',
+    goal_entries: 'Zielfortschritt',
+    habits: 'Gewohnheit',
+    habit_checks: 'Abgehakte Gewohnheit',
+  },
+  settingsChoice: {
+    title: 'Welche Einstellungen sollen gelten?',
+    message: 'Deine Wahl gilt auf all deinen Handys. Alle Einträge bleiben erhalten.',
+    phone: 'Handy',
+    account: 'Konto',
+    difference: '{{setting}}: {{phoneValue}} auf diesem Handy, {{accountValue}} im Konto',
+    keepPhone: 'Die vom Handy behalten',
+    useAccount: 'Die vom Konto übernehmen',
+  },
+  otherAccount: {
+    title: 'Das ist ein anderes Konto',
+    message:
+      'Die Daten auf diesem Handy wurden zuletzt mit {{previousEmail}} abgeglichen. Du meldest dich als {{email}} an.',
+    addTitle: 'Daten vom Handy mitnehmen',
+    addMessage: 'Die Einträge kommen zu diesem Konto hinzu.',
+    replaceTitle: 'Mit den Daten des Kontos starten',
+    replaceMessage:
+      'Die Einträge auf diesem Handy werden entfernt. Notizen und Gesundheitswerte bleiben.',
+    confirmTitle: 'Einträge vom Handy entfernen?',
+    confirmMessage: 'Was gesichert ist, bleibt im Konto {{previousEmail}}. Der Rest geht verloren.',
+    confirm: 'Entfernen und anmelden',
+  },
+  signOut: {
+    action: 'Abmelden',
+    title: 'Abmelden?',
+    message: 'Deine Daten bleiben auf diesem Handy, und dein Backup bleibt in deinem Konto.',
+  },
+  deletion: {
+    action: 'Konto löschen',
+    title: 'Dein Konto löschen?',
+    message:
+      'Das Konto {{email}} und sein Backup werden vom Server gelöscht. Das lässt sich nicht rückgängig machen.',
+    eraseLocalData: 'Auch Daten auf dem Handy löschen',
+    localDataStays: 'Deine Daten bleiben auf diesem Handy.',
+    localDataGoes: 'Alle Einträge, Notizen und Einstellungen werden gelöscht.',
+    confirm: 'Endgültig löschen',
+    done: 'Dein Konto wurde gelöscht',
+  },
+  erase: {
+    action: 'Alle Daten auf diesem Handy löschen',
+    title: 'Alle Daten auf diesem Handy löschen?',
+    message:
+      'Alle Einträge, Notizen, Gesundheitswerte, Erinnerungen und Einstellungen werden aus Rundum entfernt. Das lässt sich nicht rückgängig machen.',
+    backupStays: 'Du wirst vorher abgemeldet. Dein Backup bleibt in deinem Konto.',
+    confirm: 'Alles löschen',
+    done: 'Alle Daten wurden gelöscht',
+    failed: 'Es konnte nicht alles gelöscht werden. Versuch es bitte noch einmal.',
+  },
+};

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconBadge } from '@/components/ui/IconBadge';
+import { ListRow } from '@/components/ui/ListRow';
+import { ConfirmSheet } from '@/components/ui/sheets/ConfirmSheet';
+import { useSheets } from '@/context/sheets';
+import { useEraseData } from '@/hooks/account/useEraseData';
+
+function EraseDataSheet(): ReactElement {
+  const { t } = useTranslation();
+  const eraseData = useEraseData();
+  return (
+    <ConfirmSheet
+      title={t('account.erase.title')}
+      message={t('account.erase.message')}
+      confirmLabel={t('account.erase.confirm')}
+      onConfirm={eraseData}
+    />
+  );
+}
+
+export function EraseDataRow(): ReactElement {
+  const { t } = useTranslation();
+  const { openSheet } = useSheets();
+  return (
+    <ListRow
+      title={t('account.erase.action')}
+      titleColor="danger"
+      leading={<IconBadge icon="trash" color="danger" />}
+      onPress={() => openSheet(<EraseDataSheet />)}
+    />
+  );
+}
