@@ -1,4 +1,4 @@
-import { and, eq, getTableName, sql } from 'drizzle-orm';
+import { and, eq, getTableName, sql, type SQL } from 'drizzle-orm';
 
 import type { RowFields, SyncedRow } from '@/domain/rows';
 
@@ -13,6 +13,11 @@ import type { SyncedTable } from './syncedTables';
 export type Row<T extends SyncedTable> = T['$inferSelect'];
 export type UnversionedRow<T extends SyncedTable> = RowFields<Row<T>> & { id: string };
 
+const REPLACE_QUEUED_CHANGE = {
+  target: [syncQueue.tableName, syncQueue.rowId],
+  set: { op: sql`excluded.op`, updatedAt: sql`excluded.updated_at`, attempts: 0, rejection: null },
+};
+
 const getEnqueueQuery = definePreparedQuery((database) =>
   database
     .insert(syncQueue)
@@ -22,15 +27,7 @@ const getEnqueueQuery = definePreparedQuery((database) =>
       op: sql.placeholder('op'),
       updatedAt: sql.placeholder('updatedAt'),
     })
-    .onConflictDoUpdate({
-      target: [syncQueue.tableName, syncQueue.rowId],
-      set: {
-        op: sql`excluded.op`,
-        updatedAt: sql`excluded.updated_at`,
-        attempts: 0,
-        rejection: null,
-      },
-    })
+    .onConflictDoUpdate(REPLACE_QUEUED_CHANGE)
     .prepare(),
 );
 
@@ -130,5 +127,38 @@ export function deleteRow(store: Store, table: SyncedTable, id: string): void {
       .onConflictDoNothing()
       .run();
     enqueueChange(store, table, 'delete', { id, updatedAt });
+  });
+}
+
+/** As `deleteRow` for every row that matches `condition`, in three statements for any row count. */
+export function deleteMatchingRows(store: Store, table: SyncedTable, condition: SQL): void {
+  const { database } = store;
+  const key = { tableName: sql`${getTableName(table)}`.as('table_name'), rowId: table.id };
+  const updatedAt = sql`max(${store.getTime()}, ${table.updatedAt} + 1)`.as('updated_at');
+  const queuedChange = {
+    ...key,
+    op: sql`'delete'`.as('op'),
+    updatedAt,
+    attempts: sql`0`.as('attempts'),
+    rejection: sql`null`.as('rejection'),
+  };
+  store.runTransaction(() => {
+    database
+      .insert(tombstones)
+      .select(
+        database
+          .select({ ...key, updatedAt })
+          .from(table)
+          .where(condition),
+      )
+      .onConflictDoNothing()
+      .run();
+    database
+      .insert(syncQueue)
+      .select(database.select(queuedChange).from(table).where(condition))
+      .onConflictDoUpdate(REPLACE_QUEUED_CHANGE)
+      .run();
+    database.delete(table).where(condition).run();
+    store.markChanged(table);
   });
 }
