@@ -74,6 +74,10 @@ export function createTextSchema(maxLength: number, requiredKey: ParseKeys): Str
   return createOptionalTextSchema(maxLength).required(createMessage(requiredKey));
 }
 
+const MAX_TITLE_LENGTH = 120;
+
+export const titleSchema = createTextSchema(MAX_TITLE_LENGTH, 'validation.titleRequired');
+
 export type FieldMessages = Partial<Record<string, FieldMessage>>;
 
 /** The first message of each invalid field, or undefined when `values` is valid. */
