@@ -1,3 +1,35 @@
 import type * as en from '@/locales/en/habits';
 
-export const habits: typeof en.habits = {}; // SLOT
+export const habits: typeof en.habits = {
+  title: 'Gewohnheiten',
+  add: 'Gewohnheit anlegen',
+  addTitle: 'Neue Gewohnheit',
+  editTitle: 'Gewohnheit bearbeiten',
+  emptyTitle: 'Noch keine Gewohnheiten',
+  emptyMessage: 'Wähl die Tage aus und hak sie ab.',
+  titleLabel: 'Titel',
+  titlePlaceholder: 'z. B. 20 Seiten lesen',
+  weekdaysLabel: 'Tage',
+  weekdaysRequired: 'Wähl mindestens einen Tag aus',
+  scheduleNote: 'Die neuen Tage gelten ab heute. Frühere Tage bleiben, wie sie waren.',
+  presets: { everyDay: 'Jeden Tag', workdays: 'Wochentags', weekend: 'Wochenende' },
+  notDueToday: 'heute nicht dran',
+  doneCount: '{{doneCount}} von {{totalCount}} erledigt',
+  streakLabel: 'Serie {{streak, number}}',
+  openCalendar: 'Kalender von {{title}} öffnen',
+  notScheduled: 'nicht eingeplant',
+  currentStreak: 'Aktuelle Serie',
+  bestStreak: 'Längste Serie',
+  completionRate: 'Erledigt',
+  completionDetail: '{{doneCount, number}} von {{scheduledCount, number}}',
+  dayCount_one: '{{count, number}} Tag',
+  dayCount_other: '{{count, number}} Tage',
+  since: 'Seit',
+  monthDoneCount_zero: 'An keinem Tag erledigt',
+  monthDoneCount_one: 'An {{count}} Tag erledigt',
+  monthDoneCount_other: 'An {{count}} Tagen erledigt',
+  calendarHint: 'Tippe auf einen Tag, um ihn zu ändern.',
+  deleteTitle: 'Gewohnheit löschen?',
+  deleteMessage:
+    '„{{title}}“ wird mit allen abgehakten Tagen gelöscht. Das lässt sich nicht rückgängig machen.',
+};
