@@ -57,7 +57,9 @@ export async function renderApp({
   async function restartApp(restartPath = '/') {
     screen.unmount();
     await services.databases.flushWrites();
-    await mountApp(createFakeServices(device), restartPath);
+    const restartedServices = createFakeServices(device);
+    await mountApp(restartedServices, restartPath);
+    return restartedServices;
   }
 
   return { services, store, restartApp };

@@ -3,6 +3,8 @@ import type { Language } from './profile';
 const PLAIN_NUMBER = /^(\d*)(?:[.,](\d{0,2}))?$/;
 const POINT_GROUPS_WITH_DECIMALS = /^([1-9]\d{0,2}(?:\.\d{3})+),(\d{0,2})$/;
 const COMMA_GROUPS_WITH_DECIMALS = /^([1-9]\d{0,2}(?:,\d{3})+)\.(\d{0,2})$/;
+/** Austria groups with a space and Switzerland with an apostrophe. */
+const UNAMBIGUOUS_GROUPS = /^([1-9]\d{0,2}(?:[\s'’]\d{3})+)(?:[.,](\d{0,2}))?$/;
 const GROUPED_INTEGER: Record<Language, RegExp> = {
   de: /^([1-9]\d{0,2}(?:\.\d{3})+)$/,
   en: /^([1-9]\d{0,2}(?:,\d{3})+)$/,
@@ -14,16 +16,17 @@ const GROUPED_INTEGER: Record<Language, RegExp> = {
  */
 export function parseDecimal(text: string, language: Language): number | null {
   const trimmedText = text.trim();
-  const unsignedText = trimmedText.replace(/^[-−]/, '');
+  const unsignedText = trimmedText.replace(/^[-−+]/, '');
   const match =
     PLAIN_NUMBER.exec(unsignedText) ??
     GROUPED_INTEGER[language].exec(unsignedText) ??
+    UNAMBIGUOUS_GROUPS.exec(unsignedText) ??
     POINT_GROUPS_WITH_DECIMALS.exec(unsignedText) ??
     COMMA_GROUPS_WITH_DECIMALS.exec(unsignedText);
   const [, integerPart = '', fractionPart = ''] = match ?? [];
   const magnitude = Number(`${integerPart.replace(/\D/g, '')}.${fractionPart}`);
   if (!Number.isFinite(magnitude)) return null;
-  return unsignedText === trimmedText ? magnitude : 0 - magnitude;
+  return /^[-−]/.test(trimmedText) ? 0 - magnitude : magnitude;
 }
 
 /** Rounds half away from zero, ignoring binary representation error (1.005 gives 1.01). */

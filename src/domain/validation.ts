@@ -13,6 +13,9 @@ export function createMessage(key: ParseKeys, values?: FieldMessage['values']): 
   return { key, values };
 }
 
+/** Pasted text can hold line breaks, tabs or NUL, which the server rejects. */
+const CONTROL_CHARACTERS = /[\u0000-\u001f]+/g;
+
 interface DecimalOptions {
   language: Language;
   /** Inclusive. When omitted, the value must be greater than 0. */
@@ -59,9 +62,10 @@ export function createVolumeSchema(
   });
 }
 
-/** Trimmed text that may be empty. `maxLength` counts code points, as the server does. */
+/** One trimmed line that may be empty. `maxLength` counts code points, as the server does. */
 export function createOptionalTextSchema(maxLength: number): StringSchema<string> {
   return string()
+    .transform((text: string) => text.replace(CONTROL_CHARACTERS, ' '))
     .trim()
     .defined()
     .test({
