@@ -1,3 +1,6 @@
+// Lets Node load the TypeScript plugins in plugins/.
+import 'tsx/cjs';
+
 import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
