@@ -42,6 +42,6 @@ export async function applyScenario(services: FakeServices, scenario: Scenario):
     dayCount: DAY_COUNTS[scenario],
     seed: 1,
   });
-  await connectHealth(services, store);
+  await connectHealth(services, store, DAY_COUNTS[scenario]);
   await seedNotes(services, language);
 }

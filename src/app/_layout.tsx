@@ -5,6 +5,7 @@ import { CrashBoundary } from '@/components/root/CrashBoundary';
 import { DatabaseErrorScreen } from '@/components/root/DatabaseErrorScreen';
 import { ThemedRoot } from '@/components/root/ThemedRoot';
 import { AppearanceProvider } from '@/context/appearance';
+import { HealthProvider } from '@/context/health';
 import { useServices } from '@/context/services';
 import { StoreProvider } from '@/context/store';
 import { useStartup } from '@/hooks/useStartup';
@@ -21,7 +22,9 @@ export default function RootLayout(): ReactElement | null {
         <CrashBoundary onError={crashReporter.reportError}>
           {result.store ? (
             <StoreProvider store={result.store}>
-              <AppShell />
+              <HealthProvider initialCache={result.healthCache}>
+                <AppShell />
+              </HealthProvider>
             </StoreProvider>
           ) : (
             <DatabaseErrorScreen onRetry={retryStartup} />

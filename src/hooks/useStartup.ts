@@ -9,6 +9,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useServices } from '@/context/services';
 import { createDefaultProfile, type Appearance } from '@/domain/profile';
 import type { AppServices } from '@/services/appServices';
+import { openHealthCache } from '@/storage/health/openHealthCache';
 import { openStore } from '@/storage/openStore';
 import { loadAppearance } from '@/storage/settings/appearance';
 import type { Store } from '@/storage/store';
@@ -17,6 +18,8 @@ interface StartupResult {
   appearance: Appearance;
   /** Null when the database failed to open. */
   store: Store | null;
+  /** Null when it failed to open. The app runs without it. */
+  healthCache: Store | null;
 }
 
 async function runStartup(services: AppServices): Promise<StartupResult> {
@@ -31,15 +34,20 @@ async function runStartup(services: AppServices): Promise<StartupResult> {
     Inter_700Bold,
     ...Ionicons.font,
   };
-  const [store, appearance] = await Promise.all([
+  const [store, healthCache, appearance] = await Promise.all([
     openStore(services).catch(reportFailure),
+    openHealthCache(services).catch(reportFailure),
     loadAppearance(services.settingsStore).catch(reportFailure),
     loadAsync(fonts).catch(reportFailure),
   ]);
-  return { store, appearance: appearance ?? createDefaultProfile(services.getLocale()) };
+  return {
+    store,
+    healthCache,
+    appearance: appearance ?? createDefaultProfile(services.getLocale()),
+  };
 }
 
-/** Loads what the first frame needs: fonts, appearance and the database. */
+/** Loads what the first frame needs: fonts, appearance and the databases. */
 export function useStartup(): { result: StartupResult | null; retryStartup: () => void } {
   const services = useServices();
   const [result, setResult] = useState<StartupResult | null>(null);

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 
 import { SheetHost } from '@/components/ui/sheets/SheetHost';
 import { ToastHost } from '@/components/ui/ToastHost';
-import { HealthProvider } from '@/context/health';
 import { SelectedDateProvider } from '@/context/selectedDate';
 import { SheetProvider } from '@/context/sheets';
 import { SyncProvider } from '@/context/sync';
@@ -19,21 +18,19 @@ export function AppShell(): ReactElement {
     <SelectedDateProvider>
       <ToastProvider>
         <SyncProvider>
-          <HealthProvider>
-            <SheetProvider>
-              <SheetHost>
-                <Stack screenOptions={{ headerShown: false }}>
-                  <Stack.Protected guard={isOnboardingComplete}>
-                    <Stack.Screen name="(main)" />
-                  </Stack.Protected>
-                  <Stack.Protected guard={!isOnboardingComplete}>
-                    <Stack.Screen name="onboarding" />
-                  </Stack.Protected>
-                </Stack>
-              </SheetHost>
-              <ToastHost />
-            </SheetProvider>
-          </HealthProvider>
+          <SheetProvider>
+            <SheetHost>
+              <Stack screenOptions={{ headerShown: false }}>
+                <Stack.Protected guard={isOnboardingComplete}>
+                  <Stack.Screen name="(main)" />
+                </Stack.Protected>
+                <Stack.Protected guard={!isOnboardingComplete}>
+                  <Stack.Screen name="onboarding" />
+                </Stack.Protected>
+              </Stack>
+            </SheetHost>
+            <ToastHost />
+          </SheetProvider>
         </SyncProvider>
       </ToastProvider>
     </SelectedDateProvider>

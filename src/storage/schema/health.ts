@@ -1,4 +1,6 @@
-import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { sampleColumns } from '@/storage/health/sampleColumns';
 
 /** Weights and workouts that the user entered. They are never synced. */
 export const manualHealthSamples = sqliteTable(
@@ -6,12 +8,7 @@ export const manualHealthSamples = sqliteTable(
   {
     id: text().primaryKey(),
     type: text({ enum: ['weight', 'workout'] }).notNull(),
-    date: text().notNull(),
-    start: integer().notNull(),
-    end: integer().notNull(),
-    value: real().notNull(),
-    workoutType: text(),
-    kcal: real(),
+    ...sampleColumns,
   },
   (table) => [index('manual_health_samples_type').on(table.type, table.date)],
 );

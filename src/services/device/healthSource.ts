@@ -1,3 +1,0 @@
-import type { HealthSource } from '@/services/healthSource';
-
-export const createDeviceHealthSource = (): HealthSource => ({}); // SLOT
