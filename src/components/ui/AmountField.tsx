@@ -7,12 +7,12 @@ import type { FieldProps } from '@/hooks/useValidatedForm';
 import { FieldError } from './FieldError';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { TextInput } from './TextInput';
+import { TextInput, type TextInputProps } from './TextInput';
 
 const MAX_DISPLAY_LENGTH = 6;
 const MAX_FONT_SCALE = 1.2;
 
-interface Props extends FieldProps<string> {
+interface Props extends FieldProps<string>, Pick<TextInputProps, 'ref'> {
   accessibilityLabel: string;
   /** Before the number: a currency symbol. */
   prefix?: string;
@@ -35,6 +35,7 @@ export function AmountField(props: Props): ReactElement {
     onStep,
     onSubmit,
     autoFocus = true,
+    ref,
   } = props;
   const { t } = useTranslation();
   const textProps = {
@@ -69,6 +70,7 @@ export function AmountField(props: Props): ReactElement {
             </Text>
             <TextInput
               {...textProps}
+              ref={ref}
               accessibilityLabel={accessibilityLabel}
               value={value}
               onChangeText={onChange}

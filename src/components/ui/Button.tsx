@@ -25,6 +25,8 @@ interface Props {
   shape?: keyof typeof SHAPES;
   isDisabled?: boolean;
   isLoading?: boolean;
+  /** Shows only the icon. */
+  isLabelHidden?: boolean;
   className?: string;
 }
 
@@ -37,6 +39,7 @@ export function Button({
   shape = 'large',
   isDisabled = false,
   isLoading = false,
+  isLabelHidden = false,
   className = '',
 }: Props): ReactElement {
   const colors = useColors();
@@ -52,9 +55,11 @@ export function Button({
     >
       {isLoading && <ActivityIndicator color={colors[color]} aria-hidden />}
       {icon && !isLoading && <Icon name={icon} size={18} color={color} />}
-      <Text variant={textVariant} weight="semibold" color={color} className="shrink text-center">
-        {label}
-      </Text>
+      {!isLabelHidden && (
+        <Text variant={textVariant} weight="semibold" color={color} className="shrink text-center">
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }
