@@ -1,6 +1,11 @@
 import type { Food, NutrientsPer100 } from './foods';
 import { roundDecimal, sumValues } from './numbers';
+import type { VolumeUnit } from './profile';
 import type { Origin, SyncedRow } from './rows';
+import type { Targets } from './targets';
+import { convertFromMl } from './units';
+
+export type NutritionMetric = 'calories' | 'protein' | 'water';
 
 export const MEALS = ['breakfast', 'lunch', 'dinner', 'snack'] as const;
 export type Meal = (typeof MEALS)[number];
@@ -72,4 +77,24 @@ export function sumNutrients(entries: readonly Nutrients[]): Nutrients {
     kcal: roundDecimal(sumValues(entries.map((entry) => entry.kcal)), 1),
     proteinG: roundDecimal(sumValues(entries.map((entry) => entry.proteinG)), 1),
   };
+}
+
+/** Whether each of `portions` is among `entries`, with the same food and amount. */
+export function includesPortions(
+  entries: readonly Portion[],
+  portions: readonly Portion[],
+): boolean {
+  return portions.every(({ foodId, amountG }) =>
+    entries.some((entry) => entry.foodId === foodId && entry.amountG === amountG),
+  );
+}
+
+/** In the display unit. */
+export function getNutritionTarget(
+  metric: NutritionMetric,
+  targets: Targets,
+  unit: VolumeUnit,
+): number {
+  if (metric === 'water') return convertFromMl(targets.waterTargetMl, unit);
+  return metric === 'calories' ? targets.kcalTarget : targets.proteinTargetG;
 }

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '@/context/services';
-import { useShowToast } from '@/context/toast';
-import { sumValues } from '@/domain/numbers';
+import { convertFromMl, sumVolumesMl } from '@/domain/units';
 import type { WaterEntry } from '@/domain/water';
+import { useProfile } from '@/hooks/settings/useProfile';
+import { useTargets } from '@/hooks/settings/useTargets';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useStoreQuery } from '@/hooks/useStoreQuery';
@@ -14,8 +14,9 @@ import {
   updateWaterEntry,
   type WaterEntryInput,
 } from '@/storage/nutrition/waterEntries';
-import { deleteRow } from '@/storage/rows';
 import { waterEntries } from '@/storage/schema';
+
+import { useLogConfirmation } from './useLogConfirmation';
 
 export function useWaterEntries(date: string): WaterEntry[] {
   return useStoreQuery(['waterEntries', date], [waterEntries], (store) =>
@@ -23,8 +24,15 @@ export function useWaterEntries(date: string): WaterEntry[] {
   );
 }
 
-export function useWaterTotalMl(date: string): number {
-  return sumValues(useWaterEntries(date).map((entry) => entry.amountMl));
+/** The day's total and target, in the display unit. */
+export function useWaterProgress(date: string): { value: number; target: number; unit: string } {
+  const unit = useProfile().unitVolume;
+  const amountsMl = useWaterEntries(date).map((entry) => entry.amountMl);
+  return {
+    value: convertFromMl(sumVolumesMl(amountsMl, unit), unit),
+    target: convertFromMl(useTargets(date).waterTargetMl, unit),
+    unit,
+  };
 }
 
 interface WaterActions {
@@ -35,18 +43,13 @@ interface WaterActions {
 
 export function useWaterActions(): WaterActions {
   const { t } = useTranslation();
-  const { systemUi } = useServices();
   const { formatVolume } = useFormatter();
   const writeStore = useStoreWrite();
-  const showToast = useShowToast();
+  const confirmLogged = useLogConfirmation(waterEntries);
   const deleteWithUndo = useDeleteWithUndo(waterEntries);
 
   function confirmEntry(entry: WaterEntry): void {
-    systemUi.playHaptic('light');
-    showToast({
-      message: t('water.logged', { amount: formatVolume(entry.amountMl) }),
-      onUndo: () => writeStore((store) => deleteRow(store, waterEntries, entry.id)),
-    });
+    confirmLogged([entry], t('water.logged', { amount: formatVolume(entry.amountMl) }));
   }
 
   return {

@@ -11,7 +11,7 @@ export const scanner: typeof en.scanner = {
   numberHint: 'Sie steht unter den Strichen.',
   invalidNumber: 'Gib alle 8, 12 oder 13 Ziffern ein',
   lookUp: 'Produkt suchen',
-  lookingUp: 'Produkt wird gesucht …',
+  lookingUp: 'Wird gesucht …',
   undeterminedTitle: 'Scannen statt tippen',
   undeterminedMessage:
     'Rundum nutzt die Kamera nur, um Barcodes zu lesen. Kein Bild wird gespeichert oder verlässt dein Handy.',
@@ -21,7 +21,7 @@ export const scanner: typeof en.scanner = {
   unavailableTitle: 'Die Kamera startet nicht',
   unavailableMessage:
     'Vielleicht nutzt sie gerade eine andere App. Du kannst auch die Nummer unter den Strichen eintippen.',
-  foundTitle: 'Produkt gefunden',
+  allow: 'Kamera erlauben',
   notFound: 'Produkt nicht gefunden – gib es selbst ein',
   offline: 'Du bist offline, deshalb wird dieser Barcode nicht nachgeschlagen.',
   failed: 'Der Katalog antwortet gerade nicht.',

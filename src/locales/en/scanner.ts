@@ -9,7 +9,7 @@ export const scanner = {
   numberHint: 'It is printed under the bars.',
   invalidNumber: 'Enter all 8, 12 or 13 digits',
   lookUp: 'Look up',
-  lookingUp: 'Looking up the product…',
+  lookingUp: 'Looking it up…',
   undeterminedTitle: 'Scan instead of typing',
   undeterminedMessage:
     'Rundum uses the camera only to read barcodes. No picture is saved or leaves your phone.',
@@ -17,7 +17,7 @@ export const scanner = {
   deniedMessage: 'To scan barcodes, allow Rundum to use the camera in your phone’s settings.',
   unavailableTitle: 'The camera did not start',
   unavailableMessage: 'Another app may be using it. You can also type the number under the bars.',
-  foundTitle: 'Product found',
+  allow: 'Allow camera',
   notFound: 'Product not found – enter it manually',
   offline: 'You are offline, so this barcode will not be looked up.',
   failed: 'The catalog is not responding at the moment.',

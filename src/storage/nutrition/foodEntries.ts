@@ -1,20 +1,12 @@
 import { eq, sql } from 'drizzle-orm';
 
+import type { FoodEntryInput } from '@/domain/foodForms';
 import type { Food } from '@/domain/foods';
-import {
-  calculateNutrients,
-  createPortion,
-  type DatedMeal,
-  type FoodEntry,
-} from '@/domain/nutrition';
+import { calculateNutrients, createPortion, type FoodEntry } from '@/domain/nutrition';
 import { definePreparedQuery } from '@/storage/preparedQueries';
 import { createRow, findRow, saveRow } from '@/storage/rows';
 import { foodEntries, foods } from '@/storage/schema';
 import type { Store } from '@/storage/store';
-
-export interface FoodEntryInput extends DatedMeal {
-  amountG: number;
-}
 
 const getDayQuery = definePreparedQuery((database) =>
   database

@@ -1,5 +1,6 @@
 import { count, desc, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 
+import type { FoodInput } from '@/domain/foodForms';
 import { DEFAULT_AMOUNT_G, type Food, type RankedFood } from '@/domain/foods';
 import type { RowFields } from '@/domain/rows';
 import { createRow, updateRow } from '@/storage/rows';
@@ -51,9 +52,9 @@ export function findFoodByBarcode(store: Store, barcode: string): RankedFood | u
 }
 
 export function addFood(store: Store, fields: RowFields<Food>): Food {
-  return createRow(store, foods, fields);
+  return createRow(store, foods, { ...fields, brand: fields.brand || null });
 }
 
-export function updateFood(store: Store, id: string, changes: Partial<RowFields<Food>>): void {
-  updateRow(store, foods, id, changes);
+export function updateFood(store: Store, id: string, input: FoodInput): void {
+  updateRow(store, foods, id, { ...input, brand: input.brand || null });
 }

@@ -2,9 +2,9 @@ import { between, sql } from 'drizzle-orm';
 
 import { groupItems } from '@/domain/collections';
 import type { DateRange } from '@/domain/dates';
-import { sumNutrients, type Nutrients } from '@/domain/nutrition';
+import { sumNutrients, type Nutrients, type NutritionMetric } from '@/domain/nutrition';
 import type { VolumeUnit } from '@/domain/profile';
-import { sumVolumesMl } from '@/domain/units';
+import { convertFromMl, sumVolumesMl } from '@/domain/units';
 import { definePreparedQuery } from '@/storage/preparedQueries';
 import { foodEntries, waterEntries } from '@/storage/schema';
 import type { Store } from '@/storage/store';
@@ -32,16 +32,14 @@ const getWaterAmountsQuery = definePreparedQuery((database) =>
     .prepare(),
 );
 
-/** Oldest first. A day without entries has no row. */
-export function listFoodTotals(
+function listFoodTotals(
   store: Store,
   { startDate, endDate }: DateRange,
 ): (Nutrients & { date: string })[] {
   return getFoodTotalsQuery(store).all({ startDate, endDate });
 }
 
-/** Oldest first. A day without entries has no row. */
-export function listWaterTotals(
+function listWaterTotals(
   store: Store,
   { startDate, endDate }: DateRange,
   unit: VolumeUnit,
@@ -61,4 +59,19 @@ export function getDayTotals(
   const range = { startDate: date, endDate: date };
   const [water] = listWaterTotals(store, range, unit);
   return { ...sumNutrients(listFoodTotals(store, range)), waterMl: water?.waterMl ?? 0 };
+}
+
+/** Each day's total as displayed, oldest first. A day without entries is left out. */
+export function listDailyValues(
+  store: Store,
+  metric: NutritionMetric,
+  range: DateRange,
+  unit: VolumeUnit,
+): [date: string, value: number][] {
+  if (metric === 'water') {
+    const totals = listWaterTotals(store, range, unit);
+    return totals.map(({ date, waterMl }) => [date, convertFromMl(waterMl, unit)]);
+  }
+  const nutrient = metric === 'calories' ? 'kcal' : 'proteinG';
+  return listFoodTotals(store, range).map((total) => [total.date, Math.round(total[nutrient])]);
 }

@@ -1,0 +1,56 @@
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, View } from 'react-native';
+
+import { Screen } from '@/components/navigation/Screen';
+import { ScreenHeader } from '@/components/navigation/ScreenHeader';
+import { FoodList } from '@/components/nutrition/foods/FoodList';
+import { FoodSearchBar } from '@/components/nutrition/foods/FoodSearchBar';
+import { MealSummary } from '@/components/nutrition/foods/MealSummary';
+import { NewFoodSheet } from '@/components/nutrition/forms/NewFoodSheet';
+import { MealPicker } from '@/components/nutrition/meals/MealPicker';
+import { useSheets } from '@/context/sheets';
+import { EMPTY_FOOD_DRAFT } from '@/domain/foods';
+import { useMealSelection } from '@/hooks/nutrition/useMealSelection';
+
+export default function AddFoodScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { openSheet } = useSheets();
+  const { date, meal, setMeal } = useMealSelection();
+  const [searchText, setSearchText] = useState('');
+  const query = searchText.trim();
+
+  function createFood(): void {
+    const draft = { ...EMPTY_FOOD_DRAFT, name: query };
+    openSheet(
+      <NewFoodSheet draft={draft} date={date} meal={meal} onLogged={() => setSearchText('')} />,
+    );
+  }
+
+  function openScanner(): void {
+    Keyboard.dismiss();
+    router.navigate({ pathname: '/scanner', params: { meal } });
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title={t('today.addFood')} />}
+      isScrollable={false}
+      footer={
+        <FoodSearchBar
+          searchText={searchText}
+          onChangeSearchText={setSearchText}
+          onCreateFood={createFood}
+          onScan={openScanner}
+        />
+      }
+    >
+      <View className="gap-2 px-4 pb-2 pt-1">
+        <MealPicker value={meal} onChange={setMeal} />
+        <MealSummary date={date} meal={meal} />
+      </View>
+      <FoodList query={query} onCreateFood={createFood} date={date} meal={meal} />
+    </Screen>
+  );
+}

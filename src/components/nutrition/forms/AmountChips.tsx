@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Chip } from '@/components/ui/Chip';
+import { useNutrientFormatter } from '@/hooks/nutrition/useNutrientFormatter';
+
+const PRESET_AMOUNTS_G = [50, 100, 200];
+
+interface Props {
+  amountG: number | null;
+  lastAmountG?: number;
+  onSelect: (amountG: number) => void;
+}
+
+export function AmountChips({ amountG, lastAmountG, onSelect }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { formatGrams } = useNutrientFormatter();
+  const options = lastAmountG ? [...new Set([lastAmountG, ...PRESET_AMOUNTS_G])] : PRESET_AMOUNTS_G;
+  return (
+    <View role="radiogroup" className="flex-row flex-wrap gap-x-2">
+      {options.map((option) => {
+        const amount = formatGrams(option);
+        return (
+          <Chip
+            key={option}
+            label={option === lastAmountG ? t('nutrition.lastAmount', { amount }) : amount}
+            isSelected={option === amountG}
+            onPress={() => onSelect(option)}
+          />
+        );
+      })}
+    </View>
+  );
+}

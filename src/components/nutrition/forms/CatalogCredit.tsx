@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { useServices } from '@/context/services';
+
+const LINKS = [
+  { labelKey: 'scanner.source', url: 'https://world.openfoodfacts.org' },
+  { labelKey: 'scanner.licence', url: 'https://opendatacommons.org/licenses/odbl/1-0/' },
+] as const;
+
+/** The catalog's licence requires this beside its data. */
+export function CatalogCredit(): ReactElement {
+  const { t } = useTranslation();
+  const { systemUi } = useServices();
+  return (
+    <View className="-mt-2 flex-row flex-wrap justify-center gap-x-4">
+      {LINKS.map(({ labelKey, url }) => (
+        <Touchable
+          key={url}
+          role="link"
+          accessibilityLabel={t(labelKey)}
+          onPress={() => systemUi.openUrl(url)}
+          className="justify-center"
+        >
+          <Text variant="detail" color="muted" className="underline">
+            {t(labelKey)}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
