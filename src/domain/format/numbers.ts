@@ -14,6 +14,12 @@ export interface NumberFormatter {
   formatInput: (value: number) => string;
   formatPercent: (fraction: number) => string;
   formatMoney: (amountCents: number) => string;
+  /** As `formatMoney`, with "+" before a positive amount. */
+  formatSignedMoney: (amountCents: number) => string;
+  /** As `formatInput`, with two decimals or none. */
+  formatMoneyInput: (amountCents: number) => string;
+  /** The currency's symbol, on the side of the number where the locale puts it. */
+  getCurrencyAffixes: () => { prefix?: string; suffix?: string };
   formatVolume: (amountMl: number) => string;
   formatWeight: (weightKg: number) => string;
 }
@@ -57,6 +63,16 @@ export function createNumberFormatter(localeTag: string, units: Units): NumberFo
     return formatRounded(value, digits, { minimumFractionDigits: digits });
   }
 
+  function formatMoney(amountCents: number): string {
+    // An amount entered in another currency keeps its hundredths in a currency without any.
+    const digits = amountCents % 100 === 0 ? currencyFractionDigits : 2;
+    return formatRounded(amountCents / 100, digits, {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: digits,
+    });
+  }
+
   return {
     formatNumber: (value, digits = 0) =>
       value === null ? MISSING_VALUE : formatRounded(value, digits),
@@ -64,14 +80,17 @@ export function createNumberFormatter(localeTag: string, units: Units): NumberFo
     formatInput: (value) => formatRounded(value, 2, { useGrouping: false }),
     formatPercent: (fraction) =>
       getNumberFormat(localeTag, { style: 'percent' }).format(roundDecimal(fraction, 2)),
-    formatMoney: (amountCents) => {
-      // An amount entered in another currency keeps its hundredths in a currency without any.
-      const digits = amountCents % 100 === 0 ? currencyFractionDigits : 2;
-      return formatRounded(amountCents / 100, digits, {
-        style: 'currency',
-        currency,
-        minimumFractionDigits: digits,
-      });
+    formatMoney,
+    formatSignedMoney: (amountCents) => addPlusSign(amountCents, formatMoney(amountCents)),
+    formatMoneyInput: (amountCents) =>
+      formatRounded(amountCents / 100, 2, {
+        useGrouping: false,
+        minimumFractionDigits: amountCents % 100 === 0 ? 0 : 2,
+      }),
+    getCurrencyAffixes: () => {
+      // Hermes on iOS has no formatToParts.
+      const [prefix, suffix] = formatMoney(0).split(/0(?:.00)?/);
+      return { prefix: prefix?.trim() || undefined, suffix: suffix?.trim() || undefined };
     },
     formatVolume: (amountMl) =>
       `${formatRounded(convertFromMl(amountMl, unitVolume), 1)} ${unitVolume}`,
