@@ -191,5 +191,9 @@ CREATE TABLE `tombstones` (
 );
 --> statement-breakpoint
 CREATE TABLE `watch_receipts` (
-	`id` text PRIMARY KEY NOT NULL
+	`arrival_index` integer PRIMARY KEY NOT NULL,
+	`id` text NOT NULL,
+	`status` text NOT NULL
 );
+--> statement-breakpoint
+CREATE UNIQUE INDEX `watch_receipts_id_unique` ON `watch_receipts` (`id`);

@@ -1,6 +1,9 @@
-import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-/** Ids of the watch entries that have been applied. */
+/** One row for each watch entry that has been applied or rejected. */
 export const watchReceipts = sqliteTable('watch_receipts', {
-  id: text().primaryKey(),
+  /** Ascends in the order in which the entries last arrived. */
+  arrivalIndex: integer().primaryKey(),
+  id: text().notNull().unique(),
+  status: text({ enum: ['applied', 'rejected'] }).notNull(),
 });
