@@ -1,7 +1,7 @@
 import { object, string, type ObjectSchema } from 'yup';
 
 import { countDaysBetween, getMonth, getMonthRange } from './dates';
-import { createMoneySchema, type MoneyProfile } from './money';
+import { createMoneySchema, getMinorUnitCents, type MoneyProfile } from './money';
 import { sumValues } from './numbers';
 import type { SyncedRow } from './rows';
 import { createMessage } from './validation';
@@ -64,12 +64,13 @@ export function calculateElapsedShare(today: string): number {
   return (countDaysBetween(startDate, today) + 1) / (countDaysBetween(startDate, endDate) + 1);
 }
 
-/** Spreads what is left over the month's remaining days, `today` included, rounding down to `stepCents`. */
+/** Spreads what is left over the month's remaining days, `today` included, rounding down. */
 export function calculateDailyAllowanceCents(
   { spentCents, limitCents }: BudgetAmounts,
   today: string,
-  stepCents: number,
+  currency: string,
 ): number {
+  const stepCents = getMinorUnitCents(currency);
   const dayCount = countDaysBetween(today, getMonthRange(getMonth(today)).endDate) + 1;
   return Math.floor(Math.max(0, limitCents - spentCents) / dayCount / stepCents) * stepCents;
 }

@@ -61,15 +61,22 @@ export function compareCategories(a: Category, b: Category): number {
   return getIndex(a) - getIndex(b) || (a.name ?? '').localeCompare(b.name ?? '');
 }
 
+/** `otherCategories` carry their displayed names, which the new name must differ from. */
 export function createCategorySchema(
-  existingNames: readonly string[],
+  otherCategories: readonly { name: string; archived: boolean }[],
 ): ObjectSchema<{ name: string; icon: string }> {
-  const lowerCaseNames = existingNames.map((name) => name.toLowerCase());
+  const findDuplicate = (name: string): { archived: boolean } | undefined =>
+    otherCategories.find((other) => other.name.toLowerCase() === name.toLowerCase());
   return object({
-    name: createTextSchema(MAX_NAME_LENGTH, 'validation.nameRequired').test({
-      message: createMessage('finance.validation.duplicateName'),
-      test: (name) => !lowerCaseNames.includes(name.toLowerCase()),
-    }),
+    name: createTextSchema(MAX_NAME_LENGTH, 'validation.nameRequired')
+      .test({
+        message: createMessage('finance.validation.archivedName'),
+        test: (name) => !findDuplicate(name)?.archived,
+      })
+      .test({
+        message: createMessage('finance.validation.duplicateName'),
+        test: (name) => findDuplicate(name) === undefined,
+      }),
     icon: string().defined(),
   });
 }

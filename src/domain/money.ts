@@ -12,6 +12,11 @@ export function convertToCents(amount: number): number {
   return Math.round(amount * 100);
 }
 
+/** The smallest amount of `currency`: 1 for EUR, 100 for JPY. */
+export function getMinorUnitCents(currency: string): number {
+  return 10 ** (2 - getCurrencyFractionDigits(currency));
+}
+
 /**
  * An amount typed in whole units of the currency. A currency without decimals takes integers,
  * unless the edited `storedCents` has hundredths from an earlier currency.

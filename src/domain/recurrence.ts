@@ -4,6 +4,8 @@ import { addYears } from 'date-fns/addYears';
 import { parseISO } from 'date-fns/parseISO';
 
 import { clampDate, countDaysBetween, toInstant, toLocalDate } from './dates';
+import { getMinorUnitCents } from './money';
+import { sumValues } from './numbers';
 import { deriveRowId, type SyncedRow } from './rows';
 import type { Payment, Transaction } from './transactions';
 
@@ -31,9 +33,9 @@ export const RECURRING_STATUSES = ['active', 'paused', 'ended'] as const;
 export type RecurringStatus = (typeof RECURRING_STATUSES)[number];
 
 const INTERVAL_STEPS = {
-  weekly: { addIntervals: addWeeks, maxDayCount: 7 },
-  monthly: { addIntervals: addMonths, maxDayCount: 31 },
-  yearly: { addIntervals: addYears, maxDayCount: 366 },
+  weekly: { addIntervals: addWeeks, maxDayCount: 7, countPerYear: 52 },
+  monthly: { addIntervals: addMonths, maxDayCount: 31, countPerYear: 12 },
+  yearly: { addIntervals: addYears, maxDayCount: 366, countPerYear: 1 },
 };
 
 function getOccurrenceDate({ interval, startDate }: Recurrence, index: number): string {
@@ -72,6 +74,18 @@ export function findUpcomingDueDate(entry: RecurrenceSchedule, today: string): s
 export function getRecurringStatus(entry: RecurringEntry, today: string): RecurringStatus {
   if (entry.endDate !== null && findUpcomingDueDate(entry, today) > entry.endDate) return 'ended';
   return entry.active ? 'active' : 'paused';
+}
+
+/** A twelfth of what `entries` add up to in a year, rounded to the currency's smallest amount. */
+export function calculateMonthlyAverageCents(
+  entries: readonly Pick<RecurringEntry, 'amountCents' | 'interval'>[],
+  currency: string,
+): number {
+  const stepCents = getMinorUnitCents(currency);
+  const yearlyCents = sumValues(
+    entries.map((entry) => entry.amountCents * INTERVAL_STEPS[entry.interval].countPerYear),
+  );
+  return Math.round(yearlyCents / 12 / stepCents) * stepCents;
 }
 
 /** The transaction of `entry` on `date`. Every device derives the same id for it. */

@@ -1,0 +1,53 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { IconName } from '@/constants/icons';
+
+export interface AmountRowProps {
+  leading: ReactNode;
+  title: string;
+  /** Empty for none. */
+  subtitle: string;
+  amount: string;
+  isIncome?: boolean;
+  /** A small icon before the amount. */
+  marker?: { icon: IconName; label: string };
+  onPress: () => void;
+}
+
+/** Unlike the value of a `ListRow`, a long amount never breaks: it moves under the title. */
+export function AmountRow(props: AmountRowProps): ReactElement {
+  const { leading, title, subtitle, amount, isIncome = false, marker, onPress } = props;
+  return (
+    <Touchable
+      accessibilityLabel={[title, subtitle, amount, marker?.label].filter(Boolean).join(', ')}
+      onPress={onPress}
+      className="min-h-14 flex-row items-center gap-3 py-2"
+    >
+      {leading}
+      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3">
+        <View className="grow basis-24">
+          <Text numberOfLines={2}>{title}</Text>
+          {subtitle !== '' && (
+            <Text variant="detail" color="muted" numberOfLines={3}>
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        <View className="flex-row items-center gap-1.5">
+          {marker && <Icon name={marker.icon} size={15} color="muted" />}
+          <Text
+            color={isIncome ? 'accent' : 'text'}
+            weight={isIncome ? 'semibold' : 'regular'}
+            isTabular
+          >
+            {amount}
+          </Text>
+        </View>
+      </View>
+    </Touchable>
+  );
+}

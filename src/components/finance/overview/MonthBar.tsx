@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { MonthSheet } from '@/components/finance/MonthSheet';
+import { PeriodBar } from '@/components/navigation/PeriodBar';
+import { useToday } from '@/context/selectedDate';
+import { useSheets } from '@/context/sheets';
+import { getMonth, shiftMonth } from '@/domain/dates';
+import { useFormatter } from '@/hooks/useFormatter';
+
+interface Props {
+  month: string;
+  onChange: (month: string) => void;
+}
+
+export function MonthBar({ month, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { formatDatePart } = useFormatter();
+  const { openSheet } = useSheets();
+  const currentMonth = getMonth(useToday());
+  return (
+    <PeriodBar
+      label={formatDatePart(month, 'monthAndYear')}
+      previousLabel={t('common.previousMonth')}
+      nextLabel={t('common.nextMonth')}
+      onStep={(direction) => onChange(shiftMonth(month, direction))}
+      onPressLabel={() => openSheet(<MonthSheet value={month} onChange={onChange} />)}
+      onReset={month === currentMonth ? undefined : () => onChange(currentMonth)}
+    />
+  );
+}

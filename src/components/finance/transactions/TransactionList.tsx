@@ -1,0 +1,78 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList, View } from 'react-native';
+
+import { CardSegment } from '@/components/ui/CardSegment';
+import { Figure } from '@/components/ui/Figure';
+import { Text } from '@/components/ui/Text';
+import { SCREEN_PADDING } from '@/constants/layout';
+import type { TransactionDay } from '@/domain/transactions';
+import type { TransactionFilter } from '@/domain/transactionSearch';
+import { useTransactionSearch } from '@/hooks/finance/useTransactionSearch';
+import { useFormatter } from '@/hooks/useFormatter';
+
+import { TransactionRow } from './TransactionRow';
+
+function DayHeader({ day }: { day: TransactionDay }): ReactElement {
+  const { formatRelativeDate, formatSignedMoney } = useFormatter();
+  return (
+    <View className="bg-background">
+      <View accessible role="heading" className="flex-row items-baseline gap-3 px-4 pb-2 pt-4">
+        <Text variant="caption" color="muted" className="flex-1">
+          {formatRelativeDate(day.date, 'medium')}
+        </Text>
+        <Text variant="detail" weight="semibold" color="muted" isTabular>
+          {formatSignedMoney(day.balanceCents)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+interface Props {
+  filter: TransactionFilter;
+  emptyState: ReactElement;
+}
+
+/** The matches of `filter` by day. Older days load as the list scrolls. */
+export function TransactionList({ filter, emptyState }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { formatSignedMoney } = useFormatter();
+  const { days, totals, loadMore } = useTransactionSearch(filter);
+  const sections = useMemo(
+    () => days.map((day) => ({ key: day.date, day, data: day.transactions })),
+    [days],
+  );
+  return (
+    <SectionList
+      // A new filter starts at the top.
+      key={JSON.stringify(filter)}
+      sections={sections}
+      keyExtractor={(transaction) => transaction.id}
+      stickySectionHeadersEnabled
+      initialNumToRender={20}
+      windowSize={7}
+      onEndReached={loadMore}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={{ flexGrow: 1, paddingHorizontal: SCREEN_PADDING, paddingBottom: 24 }}
+      ListHeaderComponent={
+        totals && days.length > 0 ? (
+          <View accessible className="px-4 pt-2">
+            <Figure
+              value={formatSignedMoney(totals.incomeCents - totals.expenseCents)}
+              description={t('finance.transactions.count', { count: totals.transactionCount })}
+            />
+          </View>
+        ) : null
+      }
+      ListEmptyComponent={emptyState}
+      renderSectionHeader={({ section }) => <DayHeader day={section.day} />}
+      renderItem={({ item, index, section }) => (
+        <CardSegment index={index} count={section.data.length}>
+          <TransactionRow transaction={item} />
+        </CardSegment>
+      )}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+
+import { useShowToast } from '@/context/toast';
+import type { Budget, BudgetUsage } from '@/domain/budgets';
+import { useStoreQuery } from '@/hooks/useStoreQuery';
+import { useStoreWrite } from '@/hooks/useStoreWrite';
+import {
+  deleteBudget,
+  listBudgets,
+  listBudgetUsage,
+  saveBudget,
+  type BudgetInput,
+} from '@/storage/finance/budgets';
+import { createRow } from '@/storage/rows';
+import { budgets, categories, transactions } from '@/storage/schema';
+
+export function useBudgets(month: string): Budget[] {
+  return useStoreQuery(['budgets', month], [budgets], (store) => listBudgets(store, month));
+}
+
+export function useBudgetUsage(month: string): BudgetUsage[] {
+  return useStoreQuery(['budgetUsage', month], [budgets, transactions, categories], (store) =>
+    listBudgetUsage(store, month),
+  );
+}
+
+interface BudgetActions {
+  setBudget: (input: BudgetInput, month: string) => boolean;
+  removeBudget: (budget: Budget) => boolean;
+}
+
+export function useBudgetActions(): BudgetActions {
+  const { t } = useTranslation();
+  const writeStore = useStoreWrite();
+  const showToast = useShowToast();
+  return {
+    setBudget: (input, month) => writeStore((store) => saveBudget(store, input, month)),
+    removeBudget: ({ categoryId, month, limitCents }) =>
+      writeStore(
+        (store) => deleteBudget(store, { categoryId, month }),
+        () =>
+          showToast({
+            message: t('finance.budgets.deleted'),
+            onUndo: () =>
+              writeStore((store) => createRow(store, budgets, { categoryId, month, limitCents })),
+          }),
+      ),
+  };
+}

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@/context/services';
+import { useShowToast } from '@/context/toast';
+import type { DateRange } from '@/domain/dates';
+import type { Transaction, TransactionInput } from '@/domain/transactions';
+import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useStoreQuery } from '@/hooks/useStoreQuery';
+import { useStoreWrite } from '@/hooks/useStoreWrite';
+import {
+  addTransaction,
+  listTransactions,
+  updateTransaction,
+} from '@/storage/finance/transactions';
+import { deleteRow } from '@/storage/rows';
+import { transactions } from '@/storage/schema';
+
+/** Newest first. */
+export function useTransactions(range: DateRange, maxCount?: number): Transaction[] {
+  return useStoreQuery(['transactions', range, maxCount], [transactions], (store) =>
+    listTransactions(store, range, maxCount),
+  );
+}
+
+interface TransactionActions {
+  logTransaction: (input: TransactionInput) => boolean;
+  editTransaction: (id: string, input: TransactionInput) => boolean;
+  deleteTransaction: (transaction: Transaction) => boolean;
+}
+
+export function useTransactionActions(): TransactionActions {
+  const { t } = useTranslation();
+  const { systemUi } = useServices();
+  const { formatMoney } = useFormatter();
+  const writeStore = useStoreWrite();
+  const showToast = useShowToast();
+  const deleteWithUndo = useDeleteWithUndo(transactions);
+
+  function confirmTransaction({ id, kind, amountCents }: Transaction): void {
+    systemUi.playHaptic('light');
+    showToast({
+      message: t(`finance.transactions.logged.${kind}`, { amount: formatMoney(amountCents) }),
+      onUndo: () => writeStore((store) => deleteRow(store, transactions, id)),
+    });
+  }
+
+  return {
+    logTransaction: (input) =>
+      writeStore((store) => addTransaction(store, input), confirmTransaction),
+    editTransaction: (id, input) => writeStore((store) => updateTransaction(store, id, input)),
+    deleteTransaction: (transaction) =>
+      deleteWithUndo(
+        transaction,
+        t('finance.transactions.deleted', { amount: formatMoney(transaction.amountCents) }),
+      ),
+  };
+}
