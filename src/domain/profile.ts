@@ -8,6 +8,9 @@ export type Theme = (typeof THEMES)[number];
 export type WeightUnit = (typeof WEIGHT_UNITS)[number];
 export type VolumeUnit = (typeof VOLUME_UNITS)[number];
 
+/** Each language names itself, so that a reader of either finds theirs. */
+export const LANGUAGE_NAMES: Record<Language, string> = { de: 'Deutsch', en: 'English' };
+
 export interface Appearance {
   language: Language;
   theme: Theme;

@@ -3,13 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { Section } from '@/components/ui/Section';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { LANGUAGES, type Language } from '@/domain/profile';
+import { LANGUAGE_NAMES, LANGUAGES } from '@/domain/profile';
 import { useProfile, useUpdateProfile } from '@/hooks/settings/useProfile';
 
 import { ThemeTiles } from './ThemeTiles';
-
-/** Each language names itself, so that a reader of either finds theirs. */
-const LANGUAGE_NAMES: Record<Language, string> = { de: 'Deutsch', en: 'English' };
 
 export function AppearanceSettings(): ReactElement {
   const { t } = useTranslation();
