@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { MetricRing } from '@/components/charts/MetricRing';
 import { TargetInputs } from '@/components/settings/TargetInputs';
 import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
 import { DiscardSheet } from '@/components/ui/sheets/DiscardSheet';
 import { useSheets } from '@/context/sheets';
 import { FIRST_EFFECTIVE_DATE } from '@/domain/targets';
@@ -29,10 +29,13 @@ export function TargetsStep(step: StepProps): ReactElement {
       step={form.hasChanges ? { ...step, onBack: confirmBack } : step}
       actions={<Button label={t('common.continue')} onPress={form.submit} />}
     >
-      <StepHeading title={t('onboarding.targetsTitle')} message={t('onboarding.targetsMessage')} />
-      <Card>
-        <TargetInputs form={form} />
-      </Card>
+      <StepHeading title={t('onboarding.targetsTitle')} message={t('onboarding.targetsMessage')}>
+        <MetricRing metric="calories" progress={0.7} size={68} />
+        <MetricRing metric="protein" progress={0.85} size={68} />
+        <MetricRing metric="water" progress={0.6} size={68} />
+        <MetricRing metric="steps" progress={0.8} size={68} />
+      </StepHeading>
+      <TargetInputs form={form} />
     </OnboardingStep>
   );
 }

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { UnitsCard } from '@/components/settings/UnitsCard';
 import { Button } from '@/components/ui/Button';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { METRIC_STYLES } from '@/constants/metrics';
 import { useUpdateProfile } from '@/hooks/settings/useProfile';
 
 import { OnboardingStep, type StepProps } from './OnboardingStep';
@@ -22,7 +24,11 @@ export function UnitsStep(step: StepProps): ReactElement {
       step={step}
       actions={<Button label={t('common.continue')} onPress={confirmProfile} />}
     >
-      <StepHeading title={t('settings.units')} message={t('onboarding.unitsMessage')} />
+      <StepHeading title={t('settings.units')} message={t('onboarding.unitsMessage')}>
+        <IconBadge {...METRIC_STYLES.weight} size={68} />
+        <IconBadge {...METRIC_STYLES.water} size={68} />
+        <IconBadge icon="wallet" color="calories" size={68} />
+      </StepHeading>
       <UnitsCard />
     </OnboardingStep>
   );

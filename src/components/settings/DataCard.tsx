@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EraseDataRow } from '@/components/account/EraseDataRow';
 import { Card } from '@/components/ui/Card';
 import { DividedList } from '@/components/ui/DividedList';
 import { IconBadge } from '@/components/ui/IconBadge';
@@ -26,6 +27,7 @@ export function DataCard(): ReactElement {
           hasChevron
           onPress={() => router.navigate('/export')}
         />
+        <EraseDataRow />
       </DividedList>
     </Card>
   );
