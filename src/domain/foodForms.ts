@@ -7,9 +7,9 @@ import type { Language } from './profile';
 import { createDecimalSchema, createOptionalTextSchema, createTextSchema } from './validation';
 
 const MAX_TEXT_LENGTH = 120;
-const MAX_KCAL_PER_100 = 900;
-const MAX_PROTEIN_PER_100 = 100;
-const MAX_AMOUNT_G = 5000;
+export const MAX_KCAL_PER_100 = 900;
+export const MAX_PROTEIN_PER_100 = 100;
+export const MAX_AMOUNT_G = 5000;
 const AMOUNT_STEP_G = 10;
 
 export interface FoodInput extends NutrientsPer100 {

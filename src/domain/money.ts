@@ -5,6 +5,7 @@ import type { Profile } from './profile';
 import { createDecimalSchema } from './validation';
 
 const MAX_AMOUNT = 10_000_000;
+export const MAX_AMOUNT_CENTS = MAX_AMOUNT * 100;
 
 export type MoneyProfile = Pick<Profile, 'language' | 'currency'>;
 
