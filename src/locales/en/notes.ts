@@ -1,1 +1,65 @@
-export const notes = {}; // SLOT
+export const notes = {
+  title: 'Notes',
+  note: 'Note',
+  lockedTitle: 'Your notes are locked',
+  lockedMessage: 'They stay on this phone, encrypted, and are never synced or exported.',
+  prompt: 'Unlock your notes',
+  unlockWith: {
+    faceId: 'Unlock with Face ID',
+    touchId: 'Unlock with Touch ID',
+    face: 'Unlock with your face',
+    fingerprint: 'Unlock with fingerprint',
+    biometrics: 'Unlock with biometrics',
+    passcode: 'Unlock with passcode',
+    unknown: 'Unlock',
+  },
+  authenticationFailed: 'You were not recognised. Try again, or use your passcode when asked.',
+  lock: 'Lock notes',
+  problems: {
+    passcodeMissing: {
+      title: 'Set a device passcode to use Notes',
+      message:
+        'Notes open the way your phone does. Set a passcode in its settings, then come back.',
+    },
+    keyMissing: {
+      title: 'The key to your notes is missing',
+      message:
+        'This phone no longer has the key that encrypted them, so they cannot be read. You can reset Notes and start again.',
+    },
+    cipherMissing: {
+      title: 'Notes are not available',
+      message:
+        'This version of Rundum cannot encrypt notes, so it does not store any. Update the app to use them.',
+    },
+    openFailed: {
+      title: 'Your notes could not be opened',
+      message: 'Check that your phone has free storage, then try again.',
+    },
+  },
+  reset: 'Reset Notes',
+  resetTitle: 'Reset Notes?',
+  resetMessage: 'All notes on this phone are deleted for good. Your other data stays.',
+  resetConfirm: 'Delete all notes',
+  emptyTitle: 'No notes yet',
+  emptyMessage:
+    'Write down what only you should see. Notes are in no backup, so they do not move to a new phone.',
+  new: 'New',
+  newNote: 'New note',
+  search: 'Search notes',
+  noResultsTitle: 'No note found',
+  noResultsMessage: 'Try another word from its title or text.',
+  recent: 'Previous 7 days',
+  count_one: '{{count, number}} note · only on this phone',
+  count_other: '{{count, number}} notes · only on this phone',
+  titleField: 'Title',
+  bodyField: 'Text',
+  bodyPlaceholder: 'Start writing',
+  autosave: 'Saved as you type',
+  savedAt: 'Saved · {{date}}, {{time}}',
+  saveFailed: 'Your latest changes are not saved yet. Check that your phone has free storage.',
+  delete: 'Delete note',
+  deleteTitle: 'Delete this note?',
+  deleteMessage: 'It has no copy anywhere, so this cannot be undone.',
+  deleted: 'Note deleted',
+  deleteFailed: 'The note could not be deleted. Please try again.',
+};

@@ -40,9 +40,14 @@ export function deleteNote(store: Store, id: string): void {
   store.markChanged(notes);
 }
 
-/** Inserts or updates the note. A note without text is not kept. */
-export function saveNote(store: Store, id: string, { title, body }: NoteText): void {
-  if (isBlankNote({ title, body })) return deleteNote(store, id);
-  getUpsertQuery(store).run({ id, title, body, updatedAt: store.getTime() });
+/** Inserts or updates the note. A note without text is deleted instead, which gives null. */
+export function saveNote(store: Store, id: string, text: NoteText): Note | null {
+  if (isBlankNote(text)) {
+    deleteNote(store, id);
+    return null;
+  }
+  const note = { ...text, id, updatedAt: store.getTime() };
+  getUpsertQuery(store).run(note);
   store.markChanged(notes);
+  return note;
 }
