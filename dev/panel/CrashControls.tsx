@@ -1,3 +1,17 @@
-import type { ControlsProps } from './controls';
+import type { ReactElement } from 'react';
 
-export const CrashControls = (_props: ControlsProps): null => null; // SLOT
+import { ControlGroup, StateCheckbox, useFakeValue, type ControlsProps } from './controls';
+
+export function CrashControls({ services: { crashReporter } }: ControlsProps): ReactElement {
+  return (
+    <ControlGroup title="Crash reports">
+      <StateCheckbox label="Crash on the next navigation" state={crashReporter.shouldCrash} />
+      <p>
+        Reported errors <span>{useFakeValue(crashReporter.errors).length}</span>
+      </p>
+      <p>
+        Last breadcrumb <span>{useFakeValue(crashReporter.lastRoutePattern)}</span>
+      </p>
+    </ControlGroup>
+  );
+}

@@ -2,9 +2,9 @@ import { test as baseTest, expect } from '@playwright/test';
 
 import { App } from './App';
 
-/** Failed requests, which offline tests cause on purpose, and libraries' own notices. */
+/** Failed requests and crashes that tests cause on purpose, and libraries' own notices. */
 const EXPECTED_MESSAGES =
-  /Failed to load resource|WebSocket connection|props\.pointerEvents is deprecated|"shadow\*" style props|Reduced motion setting/;
+  /Failed to load resource|WebSocket connection|simulated crash|props\.pointerEvents is deprecated|"shadow\*" style props|Reduced motion setting/;
 
 /** Provides `app`, and fails a test during which the app logs a warning or an error. */
 export const test = baseTest.extend<{ app: App }>({
