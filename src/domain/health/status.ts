@@ -19,7 +19,7 @@ export interface HealthFacts {
   /** Null while the user has not connected. */
   grantedTypes: readonly HealthType[] | null;
   hasReadFailed: boolean;
-  lastReadAt: number | null;
+  hasCompletedRead: boolean;
   hasCachedSamples: boolean;
 }
 
@@ -28,7 +28,7 @@ export function getHealthStatus(facts: HealthFacts): HealthStatus {
   if (facts.grantedTypes === null) return 'disconnected';
   if (facts.grantedTypes.length === 0) return 'denied';
   if (facts.hasReadFailed) return 'failed';
-  if (facts.lastReadAt === null) return 'loading';
+  if (!facts.hasCompletedRead) return 'loading';
   if (!facts.hasCachedSamples) return 'empty';
   return facts.grantedTypes.length < HEALTH_TYPES.length ? 'partial' : 'connected';
 }

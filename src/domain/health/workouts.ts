@@ -2,7 +2,9 @@ import { groupItems } from '@/domain/collections';
 import type { Interval } from '@/domain/sleep';
 
 import { sumSamples, type SampleFields } from './samples';
-import type { WorkoutType } from './workoutTypes';
+import { WORKOUT_TYPES, type WorkoutType } from './workoutTypes';
+
+const SUGGESTION_COUNT = 5;
 
 export interface Workout extends Interval {
   id: string;
@@ -46,4 +48,10 @@ export function listWorkoutTotals(workouts: readonly SampleFields[]): WorkoutTot
       minutes: sumSamples(group),
     }))
     .sort((a, b) => b.minutes - a.minutes);
+}
+
+/** The types with the most time in `workouts`, filled up with common ones. */
+export function listSuggestedWorkoutTypes(workouts: readonly SampleFields[]): WorkoutType[] {
+  const usedTypes = listWorkoutTotals(workouts).map((total) => total.workoutType);
+  return [...new Set([...usedTypes, ...WORKOUT_TYPES])].slice(0, SUGGESTION_COUNT);
 }

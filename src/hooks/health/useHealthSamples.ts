@@ -13,7 +13,7 @@ import {
 import type { Table } from '@/storage/store';
 
 /** `useStoreQuery` for both health databases. */
-export function useHealthQuery<Data extends object | null>(
+export function useHealthQuery<Data extends object | number | null>(
   queryKey: QueryKey,
   tables: readonly Table[],
   readData: (stores: HealthStores) => Data,

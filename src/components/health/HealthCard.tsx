@@ -1,0 +1,75 @@
+import { router } from 'expo-router';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { Card } from '@/components/ui/Card';
+import { CardCaption } from '@/components/ui/CardCaption';
+import { Figure } from '@/components/ui/Figure';
+import { Touchable } from '@/components/ui/Touchable';
+import { METRIC_STYLES } from '@/constants/metrics';
+import type { Period } from '@/domain/periods';
+import type { HealthMetric } from '@/hooks/health/useHealthSeries';
+
+const DETAIL_PATHS: Record<HealthMetric, string> = {
+  steps: '/metrics/steps',
+  activeEnergy: '/metrics/active-energy',
+  training: '/metrics/training',
+  sleep: '/metrics/sleep',
+  weight: '/metrics/weight',
+  bodyFat: '/metrics/body-fat',
+};
+
+interface Props extends PropsWithChildren {
+  metric: HealthMetric;
+  /** The period on which the detail screen opens. */
+  period: Period;
+  value: string;
+  description?: string;
+  /** A button beside the value. */
+  action?: ReactNode;
+}
+
+/** A metric's caption and main figure. A tap anywhere on the card opens its detail screen. */
+export function HealthCard({
+  metric,
+  period,
+  value,
+  description,
+  action,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const name = t(`metrics.names.${metric}`);
+
+  function openDetail(): void {
+    const params = { period: period.length, date: period.endDate };
+    router.navigate({ pathname: DETAIL_PATHS[metric], params });
+  }
+
+  // Screen readers get the caption as the button, so that they still reach the card's content.
+  return (
+    <Card padding="none" className="grow">
+      <Pressable
+        accessible={false}
+        onPress={openDetail}
+        className="grow gap-2 p-4 active:opacity-60"
+      >
+        <Touchable
+          accessibilityLabel={[name, value, description].filter(Boolean).join(', ')}
+          onPress={openDetail}
+          className="-mb-4 -mt-3.5 justify-center py-3.5"
+        >
+          <CardCaption {...METRIC_STYLES[metric]} label={name} />
+        </Touchable>
+        <View className="flex-row items-center gap-2">
+          <View className="flex-1" aria-hidden>
+            <Figure value={value} description={description} />
+          </View>
+          {action}
+        </View>
+        {children}
+      </Pressable>
+    </Card>
+  );
+}

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { HealthCard } from '@/components/health/HealthCard';
+import { MetricBarChart } from '@/components/metrics/MetricBarChart';
+import { StatisticRow } from '@/components/ui/StatisticRow';
+import { useToday } from '@/context/selectedDate';
+import { summarizeSeries } from '@/domain/dailySeries';
+import type { DailyTotalType } from '@/domain/health/samples';
+import type { Period } from '@/domain/periods';
+import { useDailyTotalSeries } from '@/hooks/health/useHealthSeries';
+import { formatWithUnit } from '@/hooks/metrics/metricSeries';
+
+export function DailyTotalCard({
+  type,
+  period,
+}: {
+  type: DailyTotalType;
+  period: Period;
+}): ReactElement {
+  const { t } = useTranslation();
+  const today = useToday();
+  const series = useDailyTotalSeries(type, period);
+  const { average, averagedDayCount, targetMetDayCount, highest, total } = summarizeSeries(
+    series,
+    today,
+  );
+  return (
+    <HealthCard
+      metric={type}
+      period={period}
+      value={formatWithUnit(series, series.valuesByDate.get(today) ?? null)}
+      description={t(total === null ? 'health.noDataInPeriod' : 'health.today')}
+    >
+      {total !== null && (
+        <>
+          <MetricBarChart series={series} period={period} />
+          <StatisticRow
+            statistics={[
+              {
+                label: t('metrics.dailyAverage'),
+                value: formatWithUnit(series, average),
+                detail:
+                  average === null
+                    ? undefined
+                    : t('metrics.averagedDays', { count: averagedDayCount }),
+              },
+              series.getTarget
+                ? {
+                    label: t('health.targetMet'),
+                    value: t('health.dayCount', { count: targetMetDayCount }),
+                  }
+                : { label: t('metrics.highest'), value: formatWithUnit(series, highest) },
+              { label: t('health.total'), value: formatWithUnit(series, total) },
+            ]}
+          />
+        </>
+      )}
+    </HealthCard>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Notice } from '@/components/ui/Notice';
+import { PillButton } from '@/components/ui/PillButton';
+import { Text } from '@/components/ui/Text';
+import { useServices } from '@/context/services';
+import { toLocalDate } from '@/domain/dates';
+import {
+  useHealthPlatformName,
+  useHealthStatus,
+  useLastHealthReadAt,
+} from '@/hooks/health/useHealthStatus';
+import { useHealthStatusMessage } from '@/hooks/health/useHealthStatusMessage';
+import { useFormatter } from '@/hooks/useFormatter';
+
+import { RefreshButton } from './RefreshButton';
+
+function PartialAccessNotice({ platform }: { platform: string }): ReactElement {
+  const { t } = useTranslation();
+  const { healthSource } = useServices();
+  const label = t('health.openPlatform', { platform });
+  return (
+    <Notice message={useHealthStatusMessage()}>
+      <PillButton
+        variant="plain"
+        label={label}
+        accessibilityLabel={label}
+        onPress={healthSource.openPlatformApp}
+      />
+    </Notice>
+  );
+}
+
+/** Ends the Health tab with the types that are missing and the time of the last read. */
+export function ConnectionFooter(): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatRelativeDate, formatTime } = useFormatter();
+  const platform = useHealthPlatformName();
+  const status = useHealthStatus();
+  const lastReadAt = useLastHealthReadAt();
+  if (lastReadAt === null) return null;
+
+  const date = formatRelativeDate(toLocalDate(lastReadAt), 'short');
+  return (
+    <>
+      {status === 'partial' && <PartialAccessNotice platform={platform} />}
+      <View className="items-center pt-2">
+        <Text variant="detail" color="muted" className="text-center">
+          {t('health.lastRead', { platform, date, time: formatTime(lastReadAt) })}
+        </Text>
+        <RefreshButton label={t('health.refresh')} />
+      </View>
+    </>
+  );
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+
+import { useConnectionValue } from '@/context/health';
+import { useServices } from '@/context/services';
+import type { HealthType } from '@/domain/health/samples';
+import { getHealthStatus, type HealthFacts, type HealthStatus } from '@/domain/health/status';
+import { useDeviceValue } from '@/hooks/useStoreQuery';
+import { findLastReadAt, hasCachedSamples } from '@/storage/health/cache';
+import { cachedHealthSamples, healthReads } from '@/storage/health/cacheSchema';
+import { grantedHealthTypes } from '@/storage/health/connection';
+
+import { useHealthQuery } from './useHealthSamples';
+
+/** Null while disconnected. */
+export function useGrantedHealthTypes(): HealthType[] | null {
+  return useDeviceValue(grantedHealthTypes);
+}
+
+export function useLastHealthReadAt(): number | null {
+  return useHealthQuery(
+    ['lastHealthReadAt'],
+    [healthReads],
+    ({ cache }) => cache && findLastReadAt(cache),
+  );
+}
+
+function useCacheFacts(): Pick<HealthFacts, 'hasCompletedRead' | 'hasCachedSamples'> {
+  return useHealthQuery(['healthCacheFacts'], [cachedHealthSamples, healthReads], ({ cache }) => ({
+    hasCompletedRead: cache !== null && findLastReadAt(cache) !== null,
+    hasCachedSamples: cache !== null && hasCachedSamples(cache),
+  }));
+}
+
+/** The granted types, once the platform has delivered anything. Until then their cards stay hidden. */
+export function useShownHealthTypes(): HealthType[] {
+  const grantedTypes = useGrantedHealthTypes() ?? [];
+  return useCacheFacts().hasCachedSamples ? grantedTypes : [];
+}
+
+export function useHealthStatus(): HealthStatus {
+  return getHealthStatus({
+    ...useCacheFacts(),
+    availability: useConnectionValue('availability'),
+    grantedTypes: useGrantedHealthTypes(),
+    hasReadFailed: useConnectionValue('failureCount') > 0,
+  });
+}
+
+export function useHealthPlatformName(): string {
+  const { t } = useTranslation();
+  return t(`health.platforms.${useServices().healthSource.platform}`);
+}

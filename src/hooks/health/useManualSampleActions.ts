@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@/context/services';
+import { useShowToast } from '@/context/toast';
+import type { ManualSample, ManualSampleInput } from '@/domain/health/samples';
+import { useFormatter } from '@/hooks/useFormatter';
+import { useStoreWrite } from '@/hooks/useStoreWrite';
+import {
+  addManualSample,
+  deleteManualSample,
+  insertManualSample,
+  updateManualSample,
+} from '@/storage/health/manualSamples';
+
+interface ManualSampleActions {
+  /** Updates `sample`, or adds a new one when it is undefined. */
+  saveSample: (input: ManualSampleInput, sample: ManualSample | undefined) => boolean;
+  deleteSample: (sample: ManualSample) => boolean;
+}
+
+export function useManualSampleActions(): ManualSampleActions {
+  const { t } = useTranslation();
+  const { systemUi } = useServices();
+  const { formatWeight } = useFormatter();
+  const writeStore = useStoreWrite();
+  const showToast = useShowToast();
+
+  function getName({ workoutType, value }: ManualSample): string {
+    return workoutType ? t(`health.workoutTypes.${workoutType}`) : formatWeight(value);
+  }
+
+  function confirmAddition(sample: ManualSample): void {
+    systemUi.playHaptic('light');
+    showToast({
+      message: t('health.logged', { name: getName(sample) }),
+      onUndo: () => writeStore((store) => deleteManualSample(store, sample.id)),
+    });
+  }
+
+  function confirmDeletion(sample: ManualSample): void {
+    showToast({
+      message: t('health.deleted', { name: getName(sample) }),
+      onUndo: () => writeStore((store) => insertManualSample(store, sample)),
+    });
+  }
+
+  return {
+    saveSample: (input, sample) =>
+      sample
+        ? writeStore((store) => updateManualSample(store, sample, input))
+        : writeStore((store) => addManualSample(store, input), confirmAddition),
+    deleteSample: (sample) =>
+      writeStore(
+        (store) => deleteManualSample(store, sample.id),
+        () => confirmDeletion(sample),
+      ),
+  };
+}
