@@ -1,3 +1,0 @@
-import type { WatchTransport } from '@/services/watchTransport';
-
-export const createDeviceWatchTransport = (): WatchTransport => ({}); // SLOT
