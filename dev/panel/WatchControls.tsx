@@ -1,3 +1,13 @@
-import type { ControlsProps } from './controls';
+import type { ReactElement } from 'react';
 
-export const WatchControls = (_props: ControlsProps): null => null; // SLOT
+import { ControlGroup, StateCheckbox, type ControlsProps } from './controls';
+import { WatchScreen } from './watch/WatchScreen';
+
+export function WatchControls({ services }: ControlsProps): ReactElement {
+  return (
+    <ControlGroup title="Watch">
+      <WatchScreen services={services} />
+      <StateCheckbox label="Phone in range" state={services.watchTransport.isInRange} />
+    </ControlGroup>
+  );
+}
