@@ -29,6 +29,9 @@ const UNUSED_PERMISSIONS = [
   'SYSTEM_ALERT_WINDOW',
 ].map((name) => `android.permission.${name}`);
 
+/** Uploads source maps during a release build, which would fail without Sentry's settings. */
+const sentryPlugins = process.env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : [];
+
 const usageTexts = englishTexts.ios;
 
 const config: ExpoConfig = {
@@ -90,6 +93,7 @@ const config: ExpoConfig = {
     ['expo-local-authentication', { faceIDPermission: usageTexts.NSFaceIDUsageDescription }],
     './plugins/withBackupRules',
     '@bacons/apple-targets',
+    ...sentryPlugins,
   ],
 };
 
