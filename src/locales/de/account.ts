@@ -5,12 +5,13 @@ export const account: typeof en.account = {
   signIn: 'Anmelden',
   signInAgain: 'Erneut anmelden',
   signUp: 'Konto erstellen',
-  signedInAs: 'Angemeldet als {{email}}',
   settingsHint: 'Anmelden für Backup und Abgleich',
   intro: {
     title: 'Sichern und abgleichen',
     message:
       'Mit einem Konto sind deine Daten gesichert und auf all deinen Handys gleich. Rundum funktioniert auch ohne.',
+    signedInTitle: 'Du bist angemeldet',
+    signedInMessage: 'Dein Konto findest du jederzeit in den Einstellungen.',
   },
   scope: {
     syncedTitle: 'In deinem Backup',
@@ -33,7 +34,6 @@ export const account: typeof en.account = {
     sendCode: 'Code senden',
     codeTitle: 'Schau ins Postfach',
     codeMessage: 'Wir haben eine E-Mail an {{email}} geschickt. Der Code gilt 15 Minuten.',
-    confirmCode: 'Bestätigen',
     savePassword: 'Speichern und anmelden',
     resendCode: 'Neuen Code senden',
     codeResent: 'Ein neuer Code ist unterwegs',
@@ -91,6 +91,12 @@ export const account: typeof en.account = {
       message: 'Der Server hat nicht alle Änderungen angenommen. Sie bleiben auf diesem Handy.',
     },
   },
+  requiredActions: {
+    expired: 'Melde dich erneut an',
+    upgradeRequired: 'Aktualisiere Rundum für den Abgleich',
+    settingsDiffer: 'Wähle, welche Einstellungen gelten',
+    rejected: 'Sieh nach, was abgelehnt wurde',
+  },
   status: {
     lastBackup: 'Letztes Backup',
     waiting: 'Offen',
@@ -105,6 +111,7 @@ export const account: typeof en.account = {
   rejections: {
     title: 'Abgelehnte Änderungen',
     hint: 'Bearbeite einen Eintrag oder tippe auf „Jetzt abgleichen“, um ihn erneut zu senden.',
+    reason: 'Server: {{reason}}',
     more: 'und {{rowCount, number}} weitere',
   },
   tables: {
@@ -128,6 +135,8 @@ export const account: typeof en.account = {
     message: 'Deine Wahl gilt auf all deinen Handys. Alle Einträge bleiben erhalten.',
     phone: 'Handy',
     account: 'Konto',
+    weightUnit: 'Gewicht in',
+    volumeUnit: 'Wasser in',
     difference: '{{setting}}: {{phoneValue}} auf diesem Handy, {{accountValue}} im Konto',
     keepPhone: 'Die vom Handy behalten',
     useAccount: 'Die vom Konto übernehmen',

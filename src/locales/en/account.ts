@@ -3,12 +3,13 @@ export const account = {
   signIn: 'Sign in',
   signInAgain: 'Sign in again',
   signUp: 'Create account',
-  signedInAs: 'Signed in as {{email}}',
   settingsHint: 'Sign in for backup and sync',
   intro: {
     title: 'Back up and sync',
     message:
       'With an account, your data is backed up and the same on all your phones. Rundum also works without one.',
+    signedInTitle: 'You are signed in',
+    signedInMessage: 'You can find your account in Settings at any time.',
   },
   scope: {
     syncedTitle: 'In your backup',
@@ -31,7 +32,6 @@ export const account = {
     sendCode: 'Send code',
     codeTitle: 'Check your email',
     codeMessage: 'We sent an email to {{email}}. The code is valid for 15 minutes.',
-    confirmCode: 'Confirm',
     savePassword: 'Save and sign in',
     resendCode: 'Send a new code',
     codeResent: 'A new code is on its way',
@@ -85,6 +85,12 @@ export const account = {
       message: 'The server did not accept some changes. They stay on this phone.',
     },
   },
+  requiredActions: {
+    expired: 'Sign in again to continue',
+    upgradeRequired: 'Update Rundum to keep syncing',
+    settingsDiffer: 'Choose which settings apply',
+    rejected: 'See which changes were rejected',
+  },
   status: {
     lastBackup: 'Last backup',
     waiting: 'Waiting',
@@ -99,6 +105,7 @@ export const account = {
   rejections: {
     title: 'Rejected changes',
     hint: 'Edit an entry or tap “Sync now” to send it again.',
+    reason: 'Server: {{reason}}',
     more: 'and {{rowCount, number}} more',
   },
   tables: {
@@ -122,6 +129,8 @@ export const account = {
     message: 'Your choice applies on all your phones. All entries are kept.',
     phone: 'Phone',
     account: 'Account',
+    weightUnit: 'Weight in',
+    volumeUnit: 'Water in',
     difference: '{{setting}}: {{phoneValue}} on this phone, {{accountValue}} in the account',
     keepPhone: 'Keep this phone’s',
     useAccount: 'Use the account’s',
