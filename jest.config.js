@@ -16,13 +16,14 @@ const esmPackages = [
   'internmap',
   'uuid',
 ];
+const transformIgnorePatterns = [`/node_modules/(?!(${esmPackages.join('|')}))`];
 
 const createProject = (displayName, platform, testMatch) => ({
   displayName,
   preset: `jest-expo/${platform}`,
   testMatch,
   resolver: '<rootDir>/__tests__/support/resolver.js',
-  transformIgnorePatterns: [`/node_modules/(?!(${esmPackages.join('|')}))`],
+  transformIgnorePatterns,
   setupFiles: ['<rootDir>/__tests__/support/setupNativeModules.js'],
 });
 
@@ -32,5 +33,14 @@ module.exports = {
     createProject('unit', 'ios', ['<rootDir>/{src,dev,modules,plugins}/**/*.test.{ts,tsx}']),
     createProject('ios', 'ios', ['<rootDir>/__tests__/**/*.test.{ts,tsx}']),
     createProject('android', 'android', ['<rootDir>/__tests__/**/*.test.tsx']),
+    // Sync clients against the real server. The phone presets have no working network.
+    {
+      displayName: 'integration',
+      preset: 'jest-expo/node',
+      testMatch: ['<rootDir>/__tests__/**/*.integration.ts'],
+      transformIgnorePatterns,
+      globalSetup: '<rootDir>/__tests__/support/server/globalSetup.ts',
+      globalTeardown: '<rootDir>/__tests__/support/server/globalTeardown.ts',
+    },
   ],
 };
