@@ -23,6 +23,8 @@ const createProject = (displayName, platform, testMatch) => ({
   preset: `jest-expo/${platform}`,
   testMatch,
   resolver: '<rootDir>/__tests__/support/resolver.js',
+  // The d3 packages ship .mjs files, which the preset does not transform.
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns,
   setupFiles: ['<rootDir>/__tests__/support/setupNativeModules.js'],
 });
