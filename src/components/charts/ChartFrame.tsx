@@ -46,7 +46,7 @@ function useShortNumberFormat(maxValue: number): (value: number) => string {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   return (value) => {
-    if (value === 0 || maxValue < 2000) return formatNumber(value, 2);
+    if (Math.abs(value) < 1000 || maxValue < 2000) return formatNumber(value, 2);
     if (maxValue < 2e6) return t('common.thousands', { value: formatNumber(value / 1000, 2) });
     return t('common.millions', { value: formatNumber(value / 1e6, 2) });
   };

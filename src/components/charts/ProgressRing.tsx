@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedProps, type SharedValue } from 'react-native-reanimated';
 import Svg, { Circle, G } from 'react-native-svg';
 
-import { TRACK_OPACITY, type ColorName } from '@/constants/colors';
+import { applyOpacity, TRACK_OPACITY, type ColorName } from '@/constants/colors';
 import { useColors } from '@/context/appearance';
 import { clampNumber } from '@/domain/numbers';
 import { useEasedValue } from '@/hooks/useEasedValue';
@@ -12,7 +12,7 @@ const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 /** The second lap stops short of closing, so that its end stays visible. */
 const MAX_PROGRESS = 1.94;
-const LAP_OUTLINE_WIDTH = 2;
+const SECOND_LAP_SHADE_OPACITY = 0.4;
 
 interface Geometry {
   cx: number;
@@ -48,7 +48,7 @@ function Lap({ lapIndex, progress, ...circleProps }: LapProps): ReactElement {
 }
 
 interface Props extends PropsWithChildren {
-  /** 1 is the target. Above it, a second lap runs over the first. */
+  /** 1 is the target. Above it, a shaded second lap runs over the first. */
   progress: number;
   color: ColorName;
   size: number;
@@ -67,20 +67,18 @@ export function ProgressRing({
   const easedProgress = useEasedValue(clampNumber(progress, 0, MAX_PROGRESS));
   const center = size / 2;
   const geometry = { cx: center, cy: center, r: (size - strokeWidth) / 2, strokeWidth };
-  const lapProps = { ...geometry, progress: easedProgress, stroke: colors[color] };
+  const lapProps = { ...geometry, progress: easedProgress };
   return (
     <View className="items-center justify-center" style={{ width: size, height: size }}>
       <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
         <Circle {...geometry} fill="none" stroke={colors[color]} strokeOpacity={TRACK_OPACITY} />
         <G transform={`rotate(-90 ${center} ${center})`}>
-          <Lap {...lapProps} lapIndex={0} />
+          <Lap {...lapProps} lapIndex={0} stroke={colors[color]} />
           <Lap
             {...lapProps}
             lapIndex={1}
-            stroke={colors.surface}
-            strokeWidth={strokeWidth + 2 * LAP_OUTLINE_WIDTH}
+            stroke={applyOpacity(colors.text, SECOND_LAP_SHADE_OPACITY)}
           />
-          <Lap {...lapProps} lapIndex={1} />
         </G>
       </Svg>
       {children}
