@@ -30,6 +30,11 @@ export function ToastHost(): ReactElement | null {
     return () => clearTimeout(timer);
   }, [toast, showToast]);
 
+  // An earlier toast would cover the close button of a tall sheet with its Undo.
+  useEffect(() => {
+    if (isSheetOpen) showToast(null);
+  }, [isSheetOpen, showToast]);
+
   if (!toast) return null;
   const { message, onUndo } = toast;
   const position = isSheetOpen
@@ -50,7 +55,7 @@ export function ToastHost(): ReactElement | null {
           color="onToast"
           role="status"
           numberOfLines={3}
-          className="flex-1 py-3 pr-3"
+          className="my-3 mr-3 flex-1"
         >
           {message}
         </Text>
