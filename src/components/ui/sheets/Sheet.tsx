@@ -6,7 +6,7 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -16,6 +16,7 @@ import { useCurrentSheet } from '@/context/sheets';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 
+import { SheetContent } from './SheetContent';
 import { SheetBackdrop, SheetBackground, SheetHandle, SheetHeader } from './SheetParts';
 
 const MIN_TOP_GAP = 32;
@@ -75,13 +76,7 @@ export function Sheet({
         <BottomSheetView>
           <View role="dialog" aria-modal aria-label={title} style={contentStyle}>
             <SheetHeader title={title} subtitle={subtitle} onClose={requestClose} />
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerClassName="gap-3 px-4 py-1"
-            >
-              {children}
-            </ScrollView>
+            <SheetContent>{children}</SheetContent>
             {footer !== undefined && <View className="gap-2 px-4 pt-3">{footer}</View>}
           </View>
         </BottomSheetView>
