@@ -10,12 +10,15 @@ import { FoodSearchBar } from '@/components/nutrition/foods/FoodSearchBar';
 import { MealSummary } from '@/components/nutrition/foods/MealSummary';
 import { NewFoodSheet } from '@/components/nutrition/forms/NewFoodSheet';
 import { MealPicker } from '@/components/nutrition/meals/MealPicker';
+import { Text } from '@/components/ui/Text';
 import { useSheets } from '@/context/sheets';
 import { EMPTY_FOOD_DRAFT } from '@/domain/foods';
 import { useMealSelection } from '@/hooks/nutrition/useMealSelection';
+import { useFormatter } from '@/hooks/useFormatter';
 
 export default function AddFoodScreen(): ReactElement {
   const { t } = useTranslation();
+  const { formatRelativeDate } = useFormatter();
   const { openSheet } = useSheets();
   const { date, meal, setMeal } = useMealSelection();
   const [searchText, setSearchText] = useState('');
@@ -35,22 +38,26 @@ export default function AddFoodScreen(): ReactElement {
 
   return (
     <Screen
-      header={<ScreenHeader title={t('today.addFood')} />}
-      isScrollable={false}
-      footer={
-        <FoodSearchBar
-          searchText={searchText}
-          onChangeSearchText={setSearchText}
-          onCreateFood={createFood}
-          onScan={openScanner}
-        />
+      header={
+        <ScreenHeader title={t('today.addFood')}>
+          <Text variant="label" color="muted" className="pr-1">
+            {formatRelativeDate(date, 'short')}
+          </Text>
+        </ScreenHeader>
       }
+      isScrollable={false}
     >
       <View className="gap-2 px-4 pb-2 pt-1">
         <MealPicker value={meal} onChange={setMeal} />
         <MealSummary date={date} meal={meal} />
       </View>
       <FoodList query={query} onCreateFood={createFood} date={date} meal={meal} />
+      <FoodSearchBar
+        searchText={searchText}
+        onChangeSearchText={setSearchText}
+        onCreateFood={createFood}
+        onScan={openScanner}
+      />
     </Screen>
   );
 }

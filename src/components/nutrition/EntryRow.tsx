@@ -2,7 +2,6 @@ import type { ComponentProps, ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Divider } from '@/components/ui/Divider';
-import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { SwipeableRow } from '@/components/ui/SwipeableRow';
 import type { Origin } from '@/domain/rows';
@@ -18,10 +17,7 @@ export function EntryRow({ origin, onDelete, ...rowProps }: Props): ReactElement
     <View>
       <Divider />
       <SwipeableRow onDelete={onDelete}>
-        <ListRow
-          {...rowProps}
-          trailing={origin === 'watch' && <Icon name="watch-outline" size={16} color="muted" />}
-        />
+        <ListRow {...rowProps} valueIcon={origin === 'watch' ? 'watch-outline' : undefined} />
       </SwipeableRow>
     </View>
   );

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
+import type { IconName } from '@/constants/icons';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -13,6 +14,8 @@ interface Props {
   subtitle?: string;
   value?: string;
   valueColor?: ColorName;
+  /** Precedes `value`, so that the values of a list stay aligned. */
+  valueIcon?: IconName;
   /** Follows `value` in smaller text. */
   unit?: string;
   leading?: ReactNode;
@@ -31,6 +34,7 @@ export function ListRow(props: Props): ReactElement {
     subtitle,
     value,
     valueColor,
+    valueIcon,
     unit,
     leading,
     trailing,
@@ -50,6 +54,7 @@ export function ListRow(props: Props): ReactElement {
           </Text>
         )}
       </View>
+      {valueIcon && <Icon name={valueIcon} size={16} color="muted" />}
       {value !== undefined && (
         <Text color={valueColor} isTabular className="max-w-[60%] text-right">
           {value}

@@ -1,12 +1,12 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 
 import { CardSegment } from '@/components/ui/CardSegment';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { PillButton } from '@/components/ui/PillButton';
 import { Text } from '@/components/ui/Text';
-import { searchFoods } from '@/domain/foods';
+import { searchFoods, type RankedFood } from '@/domain/foods';
 import type { DatedMeal } from '@/domain/nutrition';
 import { useMealEntries } from '@/hooks/nutrition/useFoodEntries';
 import { useRankedFoods } from '@/hooks/nutrition/useFoods';
@@ -24,19 +24,21 @@ function EmptyFoodList({ query, onCreateFood }: SearchProps): ReactElement {
   const state = query ? 'noResults' : 'noFoods';
   const actionLabel = t(`nutrition.${state}.action`);
   return (
-    <EmptyState
-      size={query ? 'card' : 'screen'}
-      icon={query ? 'search' : 'restaurant'}
-      title={t(`nutrition.${state}.title`)}
-      message={t(`nutrition.${state}.message`, { query })}
-    >
-      <PillButton
-        icon="add"
-        label={actionLabel}
-        accessibilityLabel={actionLabel}
-        onPress={onCreateFood}
-      />
-    </EmptyState>
+    <View className="grow justify-center">
+      <EmptyState
+        size={query ? 'card' : 'screen'}
+        icon={query ? 'search' : 'restaurant'}
+        title={t(`nutrition.${state}.title`)}
+        message={t(`nutrition.${state}.message`, { query })}
+      >
+        <PillButton
+          icon="add"
+          label={actionLabel}
+          accessibilityLabel={actionLabel}
+          onPress={onCreateFood}
+        />
+      </EmptyState>
+    </View>
   );
 }
 
@@ -49,6 +51,12 @@ export function FoodList({
   const { t } = useTranslation();
   const foods = searchFoods(useRankedFoods(), query);
   const loggedFoodIds = new Set(useMealEntries({ date, meal }).map((entry) => entry.foodId));
+  const listRef = useRef<FlatList<RankedFood>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
   const caption = (
     <Text variant="caption" color="muted" role="heading" className="py-2">
       {t(query ? 'nutrition.results' : 'nutrition.mostUsed')}
@@ -56,10 +64,11 @@ export function FoodList({
   );
   return (
     <FlatList
+      ref={listRef}
       data={foods}
       keyboardShouldPersistTaps="handled"
-      // The bottom padding lets the last row scroll clear of the toast.
-      contentContainerClassName="grow px-4 pb-20"
+      // The bottom padding lets the last row scroll clear of the search bar and a toast.
+      contentContainerClassName="grow px-4 pb-36"
       ListHeaderComponent={foods.length > 0 ? caption : null}
       ListEmptyComponent={<EmptyFoodList query={query} onCreateFood={onCreateFood} />}
       renderItem={({ item: food, index }) => (

@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Text } from '@/components/ui/Text';
 import type { DatedMeal } from '@/domain/nutrition';
 import { useMealEntries } from '@/hooks/nutrition/useFoodEntries';
 import { useNutrientFormatter } from '@/hooks/nutrition/useNutrientFormatter';
-import { useFormatter } from '@/hooks/useFormatter';
 
-/** The day that foods are added to, and what the meal holds so far. */
+/** What the meal holds so far. */
 export function MealSummary({ date, meal }: DatedMeal): ReactElement {
-  const { formatRelativeDate } = useFormatter();
+  const { t } = useTranslation();
   const { formatMealTotals } = useNutrientFormatter();
   const entries = useMealEntries({ date, meal });
   return (
     <Text variant="detail" color="muted" className="text-center">
-      {`${formatRelativeDate(date, 'medium')} · ${formatMealTotals(entries)}`}
+      {`${t(`nutrition.meals.${meal}`)} · ${formatMealTotals(entries)}`}
     </Text>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
 import { useNutrientFormatter } from '@/hooks/nutrition/useNutrientFormatter';
+import { useIsCompact } from '@/hooks/useIsCompact';
 
 const PRESET_AMOUNTS_G = [50, 100, 200];
 
@@ -16,10 +17,11 @@ interface Props {
 export function AmountChips({ amountG, lastAmountG, onSelect }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatGrams } = useNutrientFormatter();
+  const maxChipCount = useIsCompact() ? 3 : 4;
   const options = lastAmountG ? [...new Set([lastAmountG, ...PRESET_AMOUNTS_G])] : PRESET_AMOUNTS_G;
   return (
     <View role="radiogroup" className="flex-row flex-wrap gap-x-2">
-      {options.map((option) => {
+      {options.slice(0, maxChipCount).map((option) => {
         const amount = formatGrams(option);
         return (
           <Chip

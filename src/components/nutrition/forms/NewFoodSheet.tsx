@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { FormSheet } from '@/components/ui/sheets/FormSheet';
+import { Text } from '@/components/ui/Text';
 import { useCurrentSheet } from '@/context/sheets';
 import {
   createFoodEntrySchema,
@@ -70,7 +71,14 @@ export function NewFoodSheet({ draft, notice, onLogged, ...datedMeal }: Props): 
       submitLabel={t(`nutrition.addTo.${form.values.meal}`)}
     >
       {notice}
-      {missingField && foodFields}
+      {missingField && (
+        <>
+          {foodFields}
+          <Text variant="detail" weight="medium" color="muted" aria-hidden className="-mb-1.5">
+            {t('nutrition.amount')}
+          </Text>
+        </>
+      )}
       <PortionFields
         amountField={form.getFieldProps('amountG')}
         mealField={form.getFieldProps('meal')}
