@@ -13,11 +13,19 @@ interface Props {
   icon?: IconName;
   /** Makes the chip one of several options; without it the chip is a button. */
   isSelected?: boolean;
+  /** Gives a button the selected look, as for a filter that is set. */
+  isHighlighted?: boolean;
 }
 
-export function Chip({ label, onPress, icon, isSelected }: Props): ReactElement {
-  const color = isSelected ? 'accent' : 'text';
-  const stateClass = isSelected ? 'border-accent bg-accentTint' : 'border-transparent bg-field';
+export function Chip({
+  label,
+  onPress,
+  icon,
+  isSelected,
+  isHighlighted = isSelected,
+}: Props): ReactElement {
+  const color = isHighlighted ? 'accent' : 'text';
+  const stateClass = isHighlighted ? 'border-accent bg-accentTint' : 'border-transparent bg-field';
   return (
     <Touchable
       role={isSelected === undefined ? 'button' : 'radio'}
@@ -32,7 +40,7 @@ export function Chip({ label, onPress, icon, isSelected }: Props): ReactElement 
         {icon && <Icon name={icon} size={16} color={color} />}
         <Text
           variant="label"
-          weight={isSelected ? 'semibold' : 'medium'}
+          weight={isHighlighted ? 'semibold' : 'medium'}
           color={color}
           numberOfLines={1}
           className="shrink"
