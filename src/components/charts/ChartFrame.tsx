@@ -6,6 +6,7 @@ import Svg, { G, Line, Text as SvgText } from 'react-native-svg';
 
 import { TEXT_STYLES } from '@/constants/typography';
 import { useColors } from '@/context/appearance';
+import { clampNumber } from '@/domain/numbers';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 
@@ -50,6 +51,11 @@ function useShortNumberFormat(maxValue: number): (value: number) => string {
     if (maxValue < 2e6) return t('common.thousands', { value: formatNumber(value / 1000, 2) });
     return t('common.millions', { value: formatNumber(value / 1e6, 2) });
   };
+}
+
+function clampLabelCenter(centerX: number, text: string, chartWidth: number): number {
+  const halfWidth = (text.length * CHARACTER_WIDTH) / 2;
+  return clampNumber(centerX, halfWidth, chartWidth - halfWidth);
 }
 
 /** The grid, axes and touch handling that all charts share. */
@@ -110,7 +116,7 @@ export function ChartFrame(props: Props): ReactElement {
             <SvgText
               key={x}
               {...textProps}
-              x={Math.max(xScale(x), (text.length * CHARACTER_WIDTH) / 2)}
+              x={clampLabelCenter(xScale(x), text, width)}
               y={height - 4}
               textAnchor="middle"
             >

@@ -15,7 +15,7 @@ export function StatisticRow({ statistics }: { statistics: readonly Statistic[] 
   return (
     <View className="flex-row flex-wrap gap-x-2 gap-y-2 border-t border-border pt-3">
       {statistics.map(({ label, value, detail }) => (
-        <View key={label} accessible className="grow">
+        <View key={label} accessible className="max-w-full grow">
           <Text variant="detail" color="muted">
             {label}
           </Text>
