@@ -6,6 +6,8 @@ import (
 	"fmt"
 	"reflect"
 
+	"github.com/sourcegraph/conc/iter"
+
 	"rundum/server/internal/validation"
 )
 
@@ -42,6 +44,20 @@ type rowKey struct {
 
 func (c Change) getKey() rowKey {
 	return rowKey{table: c.Table, rowID: c.RowID}
+}
+
+// pushedChange is a valid Change, or the reason for its rejection.
+type pushedChange struct {
+	Change
+	err error
+}
+
+// parseChanges works in parallel, because parsing a full push on one core takes almost as long as storing it.
+func parseChanges(encodedChanges []json.RawMessage) []pushedChange {
+	return iter.Map(encodedChanges, func(encodedChange *json.RawMessage) pushedChange {
+		change, err := parseChange(*encodedChange)
+		return pushedChange{Change: change, err: err}
+	})
 }
 
 // parseChange validates one element of a push. It ignores the payload of a delete.

@@ -1,6 +1,9 @@
 package datasync
 
-import "encoding/json"
+import (
+	"maps"
+	"slices"
+)
 
 // Status is the outcome of one pushed change.
 type Status string
@@ -19,20 +22,6 @@ type Result struct {
 	Error      string  `json:"error,omitempty"`
 }
 
-// pushedChange is a valid Change, or the reason for its rejection.
-type pushedChange struct {
-	Change
-	err error
-}
-
-func parseChanges(encodedChanges []json.RawMessage) []pushedChange {
-	changes := make([]pushedChange, len(encodedChanges))
-	for index, encodedChange := range encodedChanges {
-		changes[index].Change, changes[index].err = parseChange(encodedChange)
-	}
-	return changes
-}
-
 // shouldReplace is the conflict rule: a delete wins and is final, and otherwise only a higher updatedAt wins.
 func shouldReplace(current, incoming Change) bool {
 	if current.Operation == OperationDelete {
@@ -44,36 +33,32 @@ func shouldReplace(current, incoming Change) bool {
 // mergeChanges applies changes in order to storedRows. It returns one result per change,
 // and the final version of each row that has to be written.
 func mergeChanges(storedRows []Change, changes []pushedChange) (results []Result, writes []Change) {
-	currentRows := make(map[rowKey]*Change, len(changes))
-	for index := range storedRows {
-		currentRows[storedRows[index].getKey()] = &storedRows[index]
+	currentRows := make(map[rowKey]Change, len(changes))
+	for _, row := range storedRows {
+		currentRows[row.getKey()] = row
 	}
 
 	results = make([]Result, len(changes))
+	lastWriteIndexes := make(map[rowKey]int, len(changes))
 	for index, change := range changes {
-		current := currentRows[change.getKey()]
+		key := change.getKey()
+		current, exists := currentRows[key]
 		switch {
 		case change.err != nil:
 			results[index] = Result{Status: StatusRejected, Error: change.err.Error()}
-		case current == nil || shouldReplace(*current, change.Change):
-			currentRows[change.getKey()] = &changes[index].Change
-			results[index].Status = StatusApplied
+		case !exists || shouldReplace(current, change.Change):
+			currentRows[key] = change.Change
+			lastWriteIndexes[key] = index
+			results[index] = Result{Status: StatusApplied}
 		case change.Operation == OperationDelete:
-			results[index].Status = StatusApplied // The row is already deleted.
+			results[index] = Result{Status: StatusApplied} // The row is already deleted.
 		default:
-			results[index].Status = StatusSuperseded
+			results[index] = Result{Status: StatusSuperseded, CurrentRow: new(current)}
 		}
 	}
 
-	// A push can hold several versions of one row, so the final versions are known only now.
-	for index, change := range changes {
-		final := currentRows[change.getKey()]
-		if final == &changes[index].Change {
-			writes = append(writes, *final)
-		}
-		if results[index].Status == StatusSuperseded {
-			results[index].CurrentRow = final
-		}
+	for _, index := range slices.Sorted(maps.Values(lastWriteIndexes)) {
+		writes = append(writes, changes[index].Change)
 	}
 	return results, writes
 }
