@@ -12,4 +12,7 @@ CREATE TABLE sync_rows (
     payload    jsonb,
     PRIMARY KEY (user_id, table_name, row_id)
 );
-CREATE UNIQUE INDEX sync_rows_sequence_index ON sync_rows (user_id, sequence);
+
+-- Every sequence number is positive. The predicate hides this index from lookups by primary key: for a user who is
+-- missing from the table statistics, the planner would choose it and read all of that user's rows for each lookup.
+CREATE UNIQUE INDEX sync_rows_sequence_index ON sync_rows (user_id, sequence) WHERE sequence > 0;

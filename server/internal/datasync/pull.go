@@ -1,7 +1,10 @@
 package datasync
 
 import (
+	"bufio"
 	"context"
+	"fmt"
+	"io"
 
 	"github.com/jackc/pgx/v5"
 )
@@ -20,12 +23,31 @@ type Page struct {
 	HasMore bool     `json:"hasMore"`
 }
 
+// WriteJSON writes the same document as json.Marshal, which would spend a third of a pull's time on checking
+// payloads that PostgreSQL has encoded. Table names, ids and operations are validated and need no escaping.
+func (p Page) WriteJSON(output io.Writer) error {
+	writer := bufio.NewWriterSize(output, 32<<10)
+	fmt.Fprintf(writer, `{"cursor":%d,"hasMore":%t,"changes":[`, p.Cursor, p.HasMore)
+	separator := ""
+	for _, change := range p.Changes {
+		fmt.Fprintf(writer, `%s{"table":"%s","rowId":"%s","op":"%s","updatedAt":%d`,
+			separator, change.Table, change.RowID, change.Operation, change.UpdatedAt)
+		if change.Payload != nil {
+			fmt.Fprintf(writer, `,"payload":%s`, []byte(change.Payload))
+		}
+		fmt.Fprint(writer, "}")
+		separator = ","
+	}
+	fmt.Fprint(writer, "]}")
+	return writer.Flush()
+}
+
 // Pull returns the page of changes that follows the cursor since.
 func (s *Store) Pull(ctx context.Context, userID string, schemaVersion, since int64) (Page, error) {
 	var page Page
-	// A batch is one transaction, which is the scope of DisableSortSQL.
+	// A batch is one transaction, which is the scope of PreferIndexesSQL.
 	var batch pgx.Batch
-	batch.Queue(DisableSortSQL)
+	batch.Queue(PreferIndexesSQL)
 	batch.Queue(SelectPageSQL, userID, since, MaxPageChanges+1).Query(func(rows pgx.Rows) (err error) {
 		page, err = scanPage(rows, since)
 		return err

@@ -41,7 +41,10 @@ func (s *Store) Push(
 		if len(writes) == 0 {
 			return nil
 		}
-		if err := upsertRows(ctx, tx, userID, state.sequence, writes); err != nil {
+		columns := SplitColumns(writes)
+		_, err = tx.Exec(ctx, UpsertRowsSQL,
+			userID, state.sequence, columns.Tables, columns.RowIDs, columns.UpdateTimes, columns.Payloads)
+		if err != nil {
 			return fmt.Errorf("write %d rows: %w", len(writes), err)
 		}
 		_, err = tx.Exec(ctx, UpdateStateSQL, userID, state.sequence+int64(len(writes)), schemaVersion)
@@ -60,6 +63,9 @@ func selectRows(ctx context.Context, tx pgx.Tx, userID string, changes []pushedC
 			tables, rowIDs = append(tables, change.Table), append(rowIDs, change.RowID)
 		}
 	}
+	if _, err := tx.Exec(ctx, PreferIndexesSQL); err != nil {
+		return nil, err
+	}
 	rows, err := tx.Query(ctx, SelectRowsSQL, userID, tables, rowIDs)
 	if err != nil {
 		return nil, err
@@ -68,15 +74,4 @@ func selectRows(ctx context.Context, tx pgx.Tx, userID string, changes []pushedC
 		change, _, err := scanChange(row)
 		return change, err
 	})
-}
-
-func upsertRows(ctx context.Context, tx pgx.Tx, userID string, lastSequence int64, writes []Change) error {
-	tables, rowIDs := make([]string, len(writes)), make([]string, len(writes))
-	updateTimes, payloads := make([]int64, len(writes)), make([][]byte, len(writes))
-	for index, change := range writes {
-		tables[index], rowIDs[index] = change.Table, change.RowID
-		updateTimes[index], payloads[index] = change.UpdatedAt, change.Payload
-	}
-	_, err := tx.Exec(ctx, UpsertRowsSQL, userID, lastSequence, tables, rowIDs, updateTimes, payloads)
-	return err
 }

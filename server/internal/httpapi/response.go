@@ -60,11 +60,15 @@ func WriteProblem(w http.ResponseWriter, err error) {
 	})
 }
 
-func writeBody(w http.ResponseWriter, status int, contentType string, body any) {
+func writeHeader(w http.ResponseWriter, status int, contentType string) {
 	w.Header().Set("Content-Type", contentType)
 	w.Header().Set("Cache-Control", "no-store")
 	w.Header().Set("X-Content-Type-Options", "nosniff")
 	w.WriteHeader(status)
+}
+
+func writeBody(w http.ResponseWriter, status int, contentType string, body any) {
+	writeHeader(w, status, contentType)
 	encoder := json.NewEncoder(w)
 	encoder.SetEscapeHTML(false)
 	_ = encoder.Encode(body) // It fails only when the client has disconnected.

@@ -50,7 +50,8 @@ func (a *API) pullChanges(w http.ResponseWriter, r *http.Request, identity accou
 	if err != nil {
 		return err
 	}
-	WriteJSON(w, http.StatusOK, page)
+	writeHeader(w, http.StatusOK, "application/json")
+	_ = page.WriteJSON(w) // It fails only when the client has disconnected.
 	return nil
 }
 

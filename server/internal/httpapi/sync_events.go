@@ -64,7 +64,7 @@ func (a *API) serveWebSocket(ctx context.Context, connection *websocket.Conn) {
 	_ = connection.Close(closeStatus, "") // It fails only when the connection is already closed.
 }
 
-// readToken returns "" if the first message is late or malformed.
+// readToken returns "" if the first message is late or malformed. wsjson.Read has then closed the connection.
 func readToken(ctx context.Context, connection *websocket.Conn) string {
 	ctx, cancel := context.WithTimeout(ctx, webSocketMessageTimeout)
 	defer cancel()
