@@ -46,6 +46,10 @@ func printImportReport(report catalog.ImportReport) {
 	fmt.Printf("  with unknown protein: %d\n", report.UnknownProteinCount)
 	fmt.Printf("Skipped: %d\n", report.RowCount-report.ImportedCount)
 	for _, reason := range slices.Sorted(maps.Keys(report.SkippedCounts)) {
-		fmt.Printf("  %s: %d\n", reason, report.SkippedCounts[reason])
+		fmt.Printf("  %s: %d", reason, report.SkippedCounts[reason])
+		if lineNumber, ok := report.FirstSkippedLines[reason]; ok {
+			fmt.Printf(" (first in line %d)", lineNumber)
+		}
+		fmt.Println()
 	}
 }

@@ -14,7 +14,7 @@ const progressIntervalRows = 100_000
 // ErrNoProducts reports an export in which no line could be imported.
 var ErrNoProducts = errors.New("the input has no usable product")
 
-// ImportReport counts the lines of an export, without its header.
+// ImportReport counts the lines of an export, without its header and blank lines.
 type ImportReport struct {
 	RowCount      int64
 	ImportedCount int64
@@ -22,13 +22,22 @@ type ImportReport struct {
 	UnknownKcalCount    int64
 	UnknownProteinCount int64
 	SkippedCounts       map[SkipReason]int64
+	// FirstSkippedLines holds a line number for each reason except SkipDuplicateBarcode.
+	FirstSkippedLines map[SkipReason]int64
+}
+
+func (r *ImportReport) countSkippedLine(reason SkipReason, lineNumber int64) {
+	if r.SkippedCounts[reason] == 0 {
+		r.FirstSkippedLines[reason] = lineNumber
+	}
+	r.SkippedCounts[reason]++
 }
 
 // mergeStagedFoodsSQL keeps the last line of each barcode, and rewrites only the products that changed.
 const mergeStagedFoodsSQL = `
 	WITH latest AS (
 		SELECT DISTINCT ON (barcode) barcode, name, brand, kcal_per_100, protein_per_100
-		FROM staged_foods ORDER BY barcode, row_number DESC
+		FROM staged_foods ORDER BY barcode, line_number DESC
 	), merged AS (
 		INSERT INTO catalog_foods (barcode, name, brand, kcal_per_100, protein_per_100) SELECT * FROM latest
 		ON CONFLICT (barcode) DO UPDATE SET name = excluded.name, brand = excluded.brand,
@@ -47,11 +56,11 @@ func (s *Store) ImportFoods(
 	if err != nil {
 		return ImportReport{}, err
 	}
-	report := ImportReport{SkippedCounts: map[SkipReason]int64{}}
+	report := ImportReport{SkippedCounts: map[SkipReason]int64{}, FirstSkippedLines: map[SkipReason]int64{}}
 	err = pgx.BeginFunc(ctx, s.Pool, func(tx pgx.Tx) error {
 		stagedCount, err := stageFoods(ctx, tx, newCopySource(reader, &report, reportProgress))
 		if err != nil {
-			return fmt.Errorf("copy products, after line %d: %w", report.RowCount+1, err)
+			return fmt.Errorf("copy products, after line %d: %w", reader.lineNumber, err)
 		}
 		if stagedCount == 0 {
 			return ErrNoProducts
@@ -71,12 +80,12 @@ func (s *Store) ImportFoods(
 }
 
 func stageFoods(ctx context.Context, tx pgx.Tx, source pgx.CopyFromSource) (stagedCount int64, err error) {
-	_, err = tx.Exec(ctx, `CREATE TEMPORARY TABLE staged_foods (row_number bigint, LIKE catalog_foods) ON COMMIT DROP`)
+	_, err = tx.Exec(ctx, `CREATE TEMPORARY TABLE staged_foods (line_number bigint, LIKE catalog_foods) ON COMMIT DROP`)
 	if err != nil {
 		return 0, err
 	}
 	return tx.CopyFrom(ctx, pgx.Identifier{"staged_foods"},
-		[]string{"row_number", "barcode", "name", "brand", "kcal_per_100", "protein_per_100"}, source)
+		[]string{"line_number", "barcode", "name", "brand", "kcal_per_100", "protein_per_100"}, source)
 }
 
 // newCopySource yields the usable products of reader, and counts read and skipped lines in report.
@@ -96,10 +105,10 @@ func newCopySource(reader *exportReader, report *ImportReport, reportProgress fu
 			}
 			if skipReason == "" {
 				return []any{
-					report.RowCount, food.Barcode, food.Name, food.Brand, food.KcalPer100, food.ProteinPer100,
+					reader.lineNumber, food.Barcode, food.Name, food.Brand, food.KcalPer100, food.ProteinPer100,
 				}, nil
 			}
-			report.SkippedCounts[skipReason]++
+			report.countSkippedLine(skipReason, reader.lineNumber)
 		}
 	})
 }

@@ -1,23 +1,16 @@
 package catalog
 
 import (
-	"cmp"
+	"errors"
 	"html"
-	"math"
 	"regexp"
-	"strconv"
 	"strings"
 	"unicode"
 	"unicode/utf8"
 )
 
-// The limits equal those of a user's own food, so that every catalog product can be saved and synced.
-const (
-	maxTextLength     = 120
-	maxKcalPer100     = 900
-	maxProteinPer100  = 100
-	kilojoulesPerKcal = 4.184
-)
+// maxTextLength equals the limit of a user's own food, so that every catalog product can be saved and synced.
+const maxTextLength = 120
 
 // SkipReason says why a line of the export is not in the catalog.
 type SkipReason string
@@ -29,6 +22,9 @@ const (
 	SkipInvalidBarcode   SkipReason = "code is not 8, 12 or 13 digits"
 	SkipMissingName      SkipReason = "product_name is empty"
 	SkipInvalidText      SkipReason = "product_name or brands is not valid UTF-8"
+	SkipInvalidEnergy    SkipReason = "energy is not a number"
+	SkipAmbiguousEnergy  SkipReason = "energy such as 1.717 may have a thousands separator; write 1717 or 1.7"
+	SkipInvalidProtein   SkipReason = "proteins_100g is not a number"
 	SkipDuplicateBarcode SkipReason = "code is repeated on a later line"
 )
 
@@ -42,7 +38,7 @@ type productFields struct {
 
 // parseProduct returns the catalog entry for fields, or the reason why there is none.
 func parseProduct(fields productFields) (Food, SkipReason) {
-	barcode, ok := normalizeBarcode(strings.TrimSpace(fields.code))
+	barcode, ok := normalizeBarcode(fields.code)
 	if !ok {
 		return Food{}, SkipInvalidBarcode
 	}
@@ -55,16 +51,19 @@ func parseProduct(fields productFields) (Food, SkipReason) {
 		return Food{}, SkipInvalidText
 	}
 
-	food := Food{
-		Barcode: barcode,
-		Name:    name,
-		KcalPer100: cmp.Or(
-			parseNutrient(fields.energyKcal, 1, maxKcalPer100),
-			parseNutrient(fields.energyKj, kilojoulesPerKcal, maxKcalPer100),
-			parseNutrient(fields.energy, kilojoulesPerKcal, maxKcalPer100),
-		),
-		ProteinPer100: parseNutrient(fields.proteins, 1, maxProteinPer100),
+	kcalPer100, err := parseEnergy(fields)
+	if errors.Is(err, errAmbiguousNumber) {
+		return Food{}, SkipAmbiguousEnergy
 	}
+	if err != nil {
+		return Food{}, SkipInvalidEnergy
+	}
+	proteinPer100, err := parseNutrient(fields.proteins, 1, maxProteinPer100)
+	if err != nil {
+		return Food{}, SkipInvalidProtein
+	}
+
+	food := Food{Barcode: barcode, Name: name, KcalPer100: kcalPer100, ProteinPer100: proteinPer100}
 	if brand != "" {
 		food.Brand = &brand
 	}
@@ -77,14 +76,4 @@ func cleanText(text string) string {
 	words := strings.FieldsFunc(text, func(r rune) bool { return unicode.IsSpace(r) || unicode.IsControl(r) })
 	codePoints := []rune(strings.Join(words, " "))
 	return strings.TrimSpace(string(codePoints[:min(len(codePoints), maxTextLength)]))
-}
-
-// parseNutrient returns text divided by divisor and rounded to 1 decimal, or nil unless that is in 0 to maximum.
-func parseNutrient(text string, divisor, maximum float64) *float64 {
-	value, err := strconv.ParseFloat(strings.TrimSpace(text), 64)
-	value = math.Round(value/divisor*10) / 10
-	if err != nil || math.IsNaN(value) || math.Signbit(value) || value > maximum {
-		return nil
-	}
-	return &value
 }
