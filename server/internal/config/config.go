@@ -4,7 +4,6 @@ package config
 import (
 	"errors"
 	"fmt"
-	"net/netip"
 
 	"github.com/caarlos0/env/v11"
 
@@ -23,7 +22,7 @@ type Server struct {
 	Database       Database
 	ListenAddress  string          `env:"LISTEN_ADDRESS" envDefault:"127.0.0.1:8080"`
 	TokenSecret    string          `env:"TOKEN_SECRET,required,notEmpty"`
-	TrustedProxies []netip.Prefix  `env:"TRUSTED_PROXIES"`
+	TrustedProxies Networks        `env:"TRUSTED_PROXIES"`
 	SMTP           mail.SMTPConfig `envPrefix:"SMTP_"`
 }
 
@@ -33,7 +32,7 @@ func LoadDatabase(environment []string) (Database, error) {
 }
 
 // LoadServer reads all settings from environment, a list of NAME=value entries.
-// The error names every setting that is missing or invalid.
+// The error names every setting that is missing.
 func LoadServer(environment []string) (Server, error) {
 	settings, err := env.ParseAsWithOptions[Server](env.Options{Environment: env.ToMap(environment)})
 	if byteCount := len(settings.TokenSecret); byteCount > 0 && byteCount < minTokenSecretBytes {
