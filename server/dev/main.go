@@ -5,6 +5,7 @@ import (
 	"cmp"
 	"context"
 	"errors"
+	"flag"
 	"fmt"
 	"io"
 	"net"
@@ -21,17 +22,35 @@ import (
 const defaultListenAddress = "127.0.0.1:8080"
 
 func main() {
-	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
-	err := run(ctx, localdb.GetURL(), cmp.Or(os.Getenv("LISTEN_ADDRESS"), defaultListenAddress), os.Stdout)
-	stop()
-	if err != nil {
+	isTemporary := flag.Bool("temporary-database", false, "use a new database and drop it on SIGINT or SIGTERM")
+	flag.Parse()
+	if err := runUntilSignal(*isTemporary); err != nil {
 		fmt.Fprintln(os.Stderr, "dev server:", err)
 		os.Exit(1)
 	}
 }
 
-// run treats an unreachable database as a success, because the app also works without its server.
-func run(ctx context.Context, databaseURL, listenAddress string, output io.Writer) error {
+func runUntilSignal(isTemporary bool) error {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	defer stop()
+	listenAddress := cmp.Or(os.Getenv("LISTEN_ADDRESS"), defaultListenAddress)
+	if isTemporary {
+		return runOnTemporaryDatabase(ctx, listenAddress, os.Stdout)
+	}
+	return runDevServer(ctx, localdb.GetURL(), listenAddress, os.Stdout)
+}
+
+func runOnTemporaryDatabase(ctx context.Context, listenAddress string, output io.Writer) error {
+	databaseURL, err := localdb.NewTemporaryURL()
+	if err != nil {
+		return err
+	}
+	err = runDevServer(ctx, databaseURL, listenAddress, output)
+	return errors.Join(err, localdb.Drop(context.WithoutCancel(ctx), databaseURL))
+}
+
+// runDevServer treats an unreachable database as a success, because the app also works without its server.
+func runDevServer(ctx context.Context, databaseURL, listenAddress string, output io.Writer) error {
 	pool, err := localdb.Open(ctx, databaseURL)
 	if connectError, ok := errors.AsType[*pgconn.ConnectError](err); ok {
 		reason, _, _ := strings.Cut(connectError.Unwrap().Error(), "\n")
