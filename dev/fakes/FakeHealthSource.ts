@@ -87,9 +87,7 @@ export function createFakeHealthSource(device: FakeDevice, clock: Clock): FakeHe
 
   return {
     ...controls,
-    get platform() {
-      return simulatedPlatform.getValue();
-    },
+    getPlatform: simulatedPlatform.getValue,
     getAvailability: () => Promise.resolve(controls.availability.getValue()),
     requestAccess: () => Promise.resolve(accessDate.setValue(toLocalDate(clock.getTime()))),
     listGrantedTypes: () => Promise.resolve(listGrantedTypes()),

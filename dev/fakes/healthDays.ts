@@ -48,7 +48,7 @@ function createWorkouts(date: string, age: number, random: Random): Workout[] {
 /** A night with nine minutes awake. */
 function createNight(date: string, age: number, random: Random): Interval[] {
   if (age === UNTRACKED_NIGHT_AGE || (age > 6 && random.getBoolean(0.05))) return [];
-  const getOffsetMs = (): number => (age === 0 ? 0 : random.getInteger(-35, 35) * MINUTE_MS);
+  const getOffsetMs = (): number => (age === 0 ? 0 : random.getInteger(-50, 50) * MINUTE_MS);
   const wakeTime = age > 0 && getWeekday(date) > 5 ? '07:10' : '06:41';
   return [
     {

@@ -19,7 +19,7 @@ export interface BodyReading {
 
 /** Read-only access to the phone's health platform. Intervals start and end at local midnight. */
 export interface HealthSource {
-  readonly platform: HealthPlatform;
+  getPlatform: () => HealthPlatform;
   getAvailability: () => Promise<HealthAvailability>;
   /** Shows the system's permission dialog, unless the system considers it answered. */
   requestAccess: () => Promise<void>;

@@ -20,6 +20,9 @@ const DETAIL_PATHS: Record<HealthMetric, string> = {
   bodyFat: '/metrics/body-fat',
 };
 
+/** Keeps the card from dimming when a scroll starts on it. */
+const PRESS_DELAY_MS = 120;
+
 interface Props extends PropsWithChildren {
   metric: HealthMetric;
   /** The period on which the detail screen opens. */
@@ -28,6 +31,8 @@ interface Props extends PropsWithChildren {
   description?: string;
   /** A button beside the value. */
   action?: ReactNode;
+  /** Rows with their own gestures, outside the area that opens the detail screen. */
+  footer?: ReactNode;
 }
 
 /** A metric's caption and main figure. A tap anywhere on the card opens its detail screen. */
@@ -37,6 +42,7 @@ export function HealthCard({
   value,
   description,
   action,
+  footer,
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
@@ -52,6 +58,7 @@ export function HealthCard({
     <Card padding="none" className="grow">
       <Pressable
         accessible={false}
+        unstable_pressDelay={PRESS_DELAY_MS}
         onPress={openDetail}
         className="grow gap-2 p-4 active:opacity-60"
       >
@@ -70,6 +77,7 @@ export function HealthCard({
         </View>
         {children}
       </Pressable>
+      {footer}
     </Card>
   );
 }

@@ -58,10 +58,9 @@ export function HealthStep(step: StepProps): ReactElement {
         )
       }
     >
-      <StepHeading
-        title={t('health.step.title')}
-        message={t('health.step.message', { platform })}
-      />
+      <StepHeading title={t('health.step.title')} message={t('health.step.message', { platform })}>
+        <IconBadge icon="heart" color="training" size={64} />
+      </StepHeading>
       {availability !== 'available' && (
         <Notice tone="warning" message={t(`health.status.${availability}.message`, { platform })} />
       )}

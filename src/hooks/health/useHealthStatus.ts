@@ -48,5 +48,5 @@ export function useHealthStatus(): HealthStatus {
 
 export function useHealthPlatformName(): string {
   const { t } = useTranslation();
-  return t(`health.platforms.${useServices().healthSource.platform}`);
+  return t(`health.platforms.${useServices().healthSource.getPlatform()}`);
 }

@@ -13,7 +13,7 @@ export function useHealthStatusMessage(): string {
   const platform = useHealthPlatformName();
   const status = useHealthStatus();
   const grantedTypes = useGrantedHealthTypes();
-  if (status === 'empty') return t(`health.status.empty.messages.${healthSource.platform}`);
+  if (status === 'empty') return t(`health.status.empty.messages.${healthSource.getPlatform()}`);
 
   const deniedNames = HEALTH_TYPES.filter((type) => !grantedTypes?.includes(type))
     .map((type) => t(`metrics.names.${getHealthMetric(type)}`))

@@ -5,8 +5,7 @@ import type { AppServices } from '@/services/appServices';
 import { defineDeviceValue } from '@/storage/deviceState';
 import type { Store } from '@/storage/store';
 
-import { clearCachedTypes } from './cache';
-import { deleteAllManualSamples } from './manualSamples';
+import { clearCachedTypes, hasCachedSamples } from './cache';
 import { openHealthCache } from './openHealthCache';
 import { refreshHealthCache } from './refreshCache';
 
@@ -33,8 +32,6 @@ export interface HealthConnection {
   connectPlatform: () => Promise<void>;
   /** Stops any running read and clears the cached platform samples. Manual entries stay. */
   disconnectPlatform: () => void;
-  /** Disconnects, and deletes the manual entries too. */
-  eraseHealthData: () => void;
   /** Supersedes any running read. It never rejects: a failure shows in `failureCount`. */
   refreshSamples: () => Promise<void>;
   /** True for a while after repeated failures, which can mean that a read quota is exhausted. */
@@ -65,7 +62,10 @@ export function createHealthConnection(
   async function readPlatform(signal: AbortSignal): Promise<void> {
     updateState({ availability: await source.getAvailability() });
     const previousTypes = grantedHealthTypes.getValue(store);
-    if (state.availability !== 'available' || previousTypes === null) return;
+    // Samples outlast a disconnect if the cache could not be opened at that time.
+    if (previousTypes === null && state.cache && hasCachedSamples(state.cache))
+      disconnectPlatform();
+    if (previousTypes === null || state.availability !== 'available') return;
 
     const cache = state.cache ?? (await openHealthCache(services));
     const grantedTypes = await source.listGrantedTypes();
@@ -111,10 +111,6 @@ export function createHealthConnection(
       await source.requestAccess();
       grantedHealthTypes.setValue(store, await source.listGrantedTypes());
       void refreshSamples();
-    },
-    eraseHealthData: () => {
-      disconnectPlatform();
-      deleteAllManualSamples(store);
     },
   };
 }

@@ -46,8 +46,3 @@ export function deleteManualSample(store: Store, id: string): void {
   store.database.delete(manualHealthSamples).where(eq(manualHealthSamples.id, id)).run();
   store.markChanged(manualHealthSamples);
 }
-
-export function deleteAllManualSamples(store: Store): void {
-  store.database.delete(manualHealthSamples).run();
-  store.markChanged(manualHealthSamples);
-}

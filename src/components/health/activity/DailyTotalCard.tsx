@@ -10,6 +10,7 @@ import type { DailyTotalType } from '@/domain/health/samples';
 import type { Period } from '@/domain/periods';
 import { useDailyTotalSeries } from '@/hooks/health/useHealthSeries';
 import { formatWithUnit } from '@/hooks/metrics/metricSeries';
+import { useIsCompact } from '@/hooks/useIsCompact';
 
 export function DailyTotalCard({
   type,
@@ -21,6 +22,8 @@ export function DailyTotalCard({
   const { t } = useTranslation();
   const today = useToday();
   const series = useDailyTotalSeries(type, period);
+  // Three figures fit a compact row only without their unit.
+  const statisticSeries = useIsCompact() ? { ...series, unit: undefined } : series;
   const { average, averagedDayCount, targetMetDayCount, highest, total } = summarizeSeries(
     series,
     today,
@@ -39,7 +42,7 @@ export function DailyTotalCard({
             statistics={[
               {
                 label: t('metrics.dailyAverage'),
-                value: formatWithUnit(series, average),
+                value: formatWithUnit(statisticSeries, average),
                 detail:
                   average === null
                     ? undefined
@@ -50,8 +53,8 @@ export function DailyTotalCard({
                     label: t('health.targetMet'),
                     value: t('health.dayCount', { count: targetMetDayCount }),
                   }
-                : { label: t('metrics.highest'), value: formatWithUnit(series, highest) },
-              { label: t('health.total'), value: formatWithUnit(series, total) },
+                : { label: t('metrics.highest'), value: formatWithUnit(statisticSeries, highest) },
+              { label: t('health.total'), value: formatWithUnit(statisticSeries, total) },
             ]}
           />
         </>

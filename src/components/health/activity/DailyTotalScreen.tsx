@@ -30,7 +30,9 @@ export function DailyTotalScreen({ type }: { type: DailyTotalType }): ReactEleme
         />
       )}
     >
-      <MetricChartCard series={series} period={selection.period} />
+      {series.valuesByDate.size > 0 && (
+        <MetricChartCard series={series} period={selection.period} />
+      )}
     </MetricDetailScreen>
   );
 }

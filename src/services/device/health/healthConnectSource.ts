@@ -78,7 +78,7 @@ export function createHealthConnectSource(api: HealthConnectApi): HealthSource {
   }
 
   return {
-    platform: 'healthConnect',
+    getPlatform: () => 'healthConnect',
     openPlatformApp: () => api.openHealthConnectSettings(),
     listGrantedTypes,
 

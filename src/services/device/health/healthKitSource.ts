@@ -66,7 +66,7 @@ function convertWorkout(workout: HealthKit.WorkoutSampleTyped): Workout {
 
 export function createHealthKitSource(api: HealthKitApi): HealthSource {
   return {
-    platform: 'appleHealth',
+    getPlatform: () => 'appleHealth',
     openPlatformApp: () => void Linking.openURL('x-apple-health://'),
 
     getAvailability: async () =>
