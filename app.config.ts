@@ -18,6 +18,7 @@ const HEALTH_PERMISSIONS = [
   'EXERCISE',
   'WEIGHT',
   'BODY_FAT',
+  'HEALTH_DATA_HISTORY',
 ].map((recordType) => `android.permission.health.READ_${recordType}`);
 
 /** Libraries and the Expo template declare these, but the app uses none of them. */
@@ -79,7 +80,6 @@ const config: ExpoConfig = {
         NSHealthUpdateUsageDescription: usageTexts.NSHealthUpdateUsageDescription,
       },
     ],
-    './plugins/withHealthPrivacyRoute',
     [
       'expo-camera',
       {

@@ -89,6 +89,7 @@ void test('the Android app declares only the permissions that it needs', async (
     'health.READ_ACTIVE_CALORIES_BURNED',
     'health.READ_BODY_FAT',
     'health.READ_EXERCISE',
+    'health.READ_HEALTH_DATA_HISTORY',
     'health.READ_SLEEP',
     'health.READ_STEPS',
     'health.READ_WEIGHT',
