@@ -1,5 +1,5 @@
 import { getWeekday } from '@/domain/dates';
-import { ALL_WEEKDAYS } from '@/domain/habits';
+import { ALL_WEEKDAYS } from '@/domain/habitSchedules';
 import { deriveHabitCheckId } from '@/storage/habits/habitChecks';
 import { habitChecks, habits } from '@/storage/schema';
 

@@ -25,7 +25,6 @@ export type GoalValues = Pick<Goal, 'startValue' | 'targetValue' | 'currentValue
 export const GOAL_FRACTION_DIGITS = 2;
 
 const DAYS_PER_WEEK = 7;
-const MAX_UNACHIEVED_PROGRESS = 0.99;
 
 /** 0 to 1, for a rising or a falling goal. */
 export function calculateGoalProgress({
@@ -39,11 +38,6 @@ export function calculateGoalProgress({
 
 export function isGoalAchieved(goal: GoalValues): boolean {
   return calculateGoalProgress(goal) === 1;
-}
-
-/** As `calculateGoalProgress`, but it never rounds to 100% before the goal is achieved. */
-export function calculateDisplayedProgress(goal: GoalValues): number {
-  return isGoalAchieved(goal) ? 1 : Math.min(calculateGoalProgress(goal), MAX_UNACHIEVED_PROGRESS);
 }
 
 /** The unsigned distance to the target; 0 once the goal is achieved. */

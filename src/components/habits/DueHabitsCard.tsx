@@ -1,1 +1,64 @@
-export const DueHabitsCard = (_props: { date: string }): null => null; // SLOT
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Card } from '@/components/ui/Card';
+import { CardHeader } from '@/components/ui/CardHeader';
+import { DividedList } from '@/components/ui/DividedList';
+import { Icon } from '@/components/ui/Icon';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { ListRow } from '@/components/ui/ListRow';
+import { Touchable } from '@/components/ui/Touchable';
+import { isHabitDue } from '@/domain/habitSchedules';
+import { useHabitStatuses } from '@/hooks/habits/useHabitChecks';
+
+import { HabitRow } from './HabitRow';
+
+function openGoalsTab(): void {
+  router.navigate('/goals');
+}
+
+/** The habits that are due on `date`, and any others that were checked on it. */
+export function DueHabitsCard({ date }: { date: string }): ReactElement {
+  const { t } = useTranslation();
+  const allStatuses = useHabitStatuses(date);
+  const statuses = allStatuses.filter(
+    ({ habit, isDone }) => isDone || isHabitDue(habit.schedules, date),
+  );
+
+  if (statuses.length === 0) {
+    return (
+      <Card padding="rows">
+        <ListRow
+          leading={<IconBadge icon="repeat" color="steps" />}
+          title={t('habits.title')}
+          subtitle={t(allStatuses.length === 0 ? 'habits.noneCreated' : 'habits.noneDue')}
+          hasChevron
+          onPress={openGoalsTab}
+        />
+      </Card>
+    );
+  }
+
+  const progressText = t('habits.doneCount', {
+    doneCount: statuses.filter(({ isDone }) => isDone).length,
+    totalCount: statuses.length,
+  });
+  return (
+    <Card padding="rows">
+      <DividedList>
+        <Touchable
+          accessibilityLabel={`${t('habits.title')}, ${progressText}`}
+          onPress={openGoalsTab}
+        >
+          <CardHeader title={t('habits.title')} status={progressText}>
+            <Icon name="chevron-forward" color="muted" size={15} />
+          </CardHeader>
+        </Touchable>
+        {statuses.map((status) => (
+          <HabitRow key={status.habit.id} status={status} date={date} />
+        ))}
+      </DividedList>
+    </Card>
+  );
+}

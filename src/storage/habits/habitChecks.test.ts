@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
 import { getTrailingRange, listDates } from '@/domain/dates';
-import { ALL_WEEKDAYS, calculateHabitStreak } from '@/domain/habits';
+import { calculateHabitStreak } from '@/domain/habits';
+import { ALL_WEEKDAYS } from '@/domain/habitSchedules';
 import { habitChecks } from '@/storage/schema';
 import type { Store } from '@/storage/store';
 

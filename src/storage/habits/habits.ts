@@ -1,6 +1,7 @@
 import { eq, sql } from 'drizzle-orm';
 
-import { changeSchedule, type Habit, type HabitInput } from '@/domain/habits';
+import { type Habit, type HabitInput } from '@/domain/habits';
+import { changeSchedule } from '@/domain/habitSchedules';
 import { definePreparedQuery } from '@/storage/preparedQueries';
 import { createRow, deleteMatchingRows, deleteRow, findRow, updateRow } from '@/storage/rows';
 import { habitChecks, habits } from '@/storage/schema';

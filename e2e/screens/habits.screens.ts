@@ -1,0 +1,33 @@
+import { defineScreens } from '../support/defineScreens';
+
+const LONG_TITLE = 'Jeden Abend zehn Minuten Rückengymnastik und Entspannungsübungen machen';
+const WEEKEND_NAMES = { en: ['Saturday', 'Sunday'], de: ['Samstag', 'Sonntag'] };
+
+defineScreens('new habit', async ({ app, t, language, captureScreen }) => {
+  await app.openScenario({ path: '/goals' });
+  await app.pressControl(t('habits.add'));
+  await app.pressControl(t('habits.presets.weekend'), 'radio');
+  for (const weekday of WEEKEND_NAMES[language]) await app.pressControl(weekday, 'checkbox');
+  await app.pressControl(t('common.save'));
+  await captureScreen('habits-form-errors');
+
+  await app.typeText(t('habits.titleLabel'), LONG_TITLE);
+  await app.pressControl(t('habits.presets.workdays'), 'radio');
+  await app.pressControl(t('common.save'));
+  await captureScreen('habits-long-title');
+
+  await app.pressControl(new RegExp(`^${LONG_TITLE}`));
+  await captureScreen('habits-detail-new');
+});
+
+defineScreens('habit with history', async ({ app, t, language, captureScreen }) => {
+  await app.openScenario({ scenario: 'demo', path: '/goals' });
+  await app.pressControl({ en: /^Read 20/, de: /^20 Seiten/ }[language]);
+  await app.pressControl(/ 16\.? Januar/, 'checkbox');
+  await captureScreen('habits-detail', { isFullLength: true });
+
+  await app.pressControl(t('common.more'));
+  await app.pressControl(t('common.edit'));
+  await app.pressControl(t('habits.presets.workdays'), 'radio');
+  await captureScreen('habits-schedule-change');
+});

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, View } from 'react-native';
+
+import { ArchivedNotice } from '@/components/goals/archive/ArchivedNotice';
+import { DetailHeader } from '@/components/goals/archive/DetailHeader';
+import { GoalEntrySheet } from '@/components/goals/entry/GoalEntrySheet';
+import { GoalSheet } from '@/components/goals/GoalSheet';
+import { Screen } from '@/components/navigation/Screen';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { CardSegment } from '@/components/ui/CardSegment';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Section } from '@/components/ui/Section';
+import { useSheets } from '@/context/sheets';
+import type { Goal } from '@/domain/goals';
+import { useGoalEntries } from '@/hooks/goals/useGoalEntries';
+import { useGoalArchiveActions } from '@/hooks/goals/useGoals';
+
+import { GoalChartCard } from './GoalChartCard';
+import { GoalEntryRow } from './GoalEntryRow';
+import { GoalSummaryCard } from './GoalSummaryCard';
+
+export function GoalDetail({ goal }: { goal: Goal }): ReactElement {
+  const { t } = useTranslation();
+  const { openSheet } = useSheets();
+  const entries = useGoalEntries(goal);
+  const actions = useGoalArchiveActions();
+  const isArchived = goal.status === 'archived';
+  const updateButton = (
+    <Button label={t('goals.update')} onPress={() => openSheet(<GoalEntrySheet goal={goal} />)} />
+  );
+  return (
+    <Screen
+      isScrollable={false}
+      footer={isArchived ? undefined : updateButton}
+      header={
+        <DetailHeader
+          area="goals"
+          item={goal}
+          isArchived={isArchived}
+          actions={actions}
+          onEdit={() => openSheet(<GoalSheet goal={goal} />)}
+        />
+      }
+    >
+      <FlatList
+        data={entries.toReversed()}
+        keyExtractor={(entry) => entry.id}
+        contentContainerClassName="px-4 pb-6 pt-1"
+        ListHeaderComponent={
+          <View className="gap-3 pb-2">
+            {isArchived && <ArchivedNotice onRestore={() => actions.setArchived(goal, false)} />}
+            <GoalSummaryCard goal={goal} entries={entries} />
+            <GoalChartCard goal={goal} entries={entries} />
+            <Section title={t('goals.detail.entries')} />
+          </View>
+        }
+        ListEmptyComponent={
+          <Card>
+            <EmptyState
+              icon="create"
+              title={t('goals.detail.emptyTitle')}
+              message={t('goals.detail.emptyMessage')}
+            />
+          </Card>
+        }
+        renderItem={({ item, index }) => (
+          <CardSegment index={index} count={entries.length}>
+            <GoalEntryRow goal={goal} entry={item} />
+          </CardSegment>
+        )}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,52 @@
+import { useTranslation } from 'react-i18next';
+
+import { useServices } from '@/context/services';
+import type { AppliedGoalEntry, GoalEntry, GoalEntryInput } from '@/domain/goalEntries';
+import { isGoalAchieved, type Goal } from '@/domain/goals';
+import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
+import { useStoreQuery } from '@/hooks/useStoreQuery';
+import { useStoreWrite } from '@/hooks/useStoreWrite';
+import {
+  addGoalEntry,
+  listGoalEntries,
+  readCurrentValue,
+  updateGoalEntry,
+} from '@/storage/goals/goalEntries';
+import { goalEntries } from '@/storage/schema';
+import type { Store } from '@/storage/store';
+
+export function useGoalEntries(goal: Goal): AppliedGoalEntry[] {
+  return useStoreQuery(['goalEntries', goal.id, goal.startValue], [goalEntries], (store) =>
+    listGoalEntries(store, goal),
+  );
+}
+
+/** Updates the entry `entryId` or adds one, and calls `onAchieved` if that achieves the goal. */
+export function useSaveGoalEntry(
+  goal: Goal,
+  entryId: string | undefined,
+  onAchieved: () => void,
+): (input: GoalEntryInput) => boolean {
+  const { systemUi } = useServices();
+  const writeStore = useStoreWrite();
+
+  function writeEntry(store: Store, input: GoalEntryInput): Goal {
+    if (entryId) updateGoalEntry(store, entryId, input);
+    else addGoalEntry(store, goal.id, input);
+    return { ...goal, currentValue: readCurrentValue(store, goal) };
+  }
+
+  function confirmEntry(updatedGoal: Goal): void {
+    const isNewlyAchieved = isGoalAchieved(updatedGoal) && !isGoalAchieved(goal);
+    systemUi.playHaptic(isNewlyAchieved ? 'success' : 'light');
+    if (isNewlyAchieved) onAchieved();
+  }
+
+  return (input) => writeStore((store) => writeEntry(store, input), confirmEntry);
+}
+
+export function useDeleteGoalEntry(): (entry: GoalEntry) => boolean {
+  const { t } = useTranslation();
+  const deleteWithUndo = useDeleteWithUndo(goalEntries);
+  return (entry) => deleteWithUndo(entry, t('goals.entry.deleted'));
+}
