@@ -51,6 +51,10 @@ export function calculateEndTime(startTime: string, durationMin: number): string
     .join(':');
 }
 
+export function getNextFullHour(time: string): string {
+  return calculateEndTime(time, 60 - (toMinuteOfDay(time) % 60));
+}
+
 /** An `endTime` before `startTime` is on the next day. Equal times give null. */
 export function calculateDurationMin(startTime: string, endTime: string): number | null {
   if (startTime === endTime) return null;
@@ -71,18 +75,21 @@ export function findPlanHighlight(items: readonly PlanItem[], time: string): Pla
   return nextItem ? { itemId: nextItem.id, kind: 'next' } : null;
 }
 
-/** The index nearest to `preferredIndex` that keeps an item at `startTime` in time order. */
+/**
+ * The index nearest to `currentIndex` that keeps an item at `startTime` in time order. A new timed
+ * item follows the earlier timed items, and a new untimed item goes last.
+ */
 export function findInsertionIndex(
-  items: readonly Pick<PlanItem, 'startTime'>[],
+  items: readonly PlanItem[],
   startTime: string | null,
-  preferredIndex = items.length,
+  currentIndex?: number,
 ): number {
-  if (startTime === null) return preferredIndex;
+  if (startTime === null) return currentIndex ?? items.length;
   const times = items.map((item) => item.startTime);
-  const lastEarlierIndex = times.findLastIndex((time) => time !== null && time < startTime);
+  const minIndex = times.findLastIndex((time) => time !== null && time <= startTime) + 1;
   const firstLaterIndex = times.findIndex((time) => time !== null && time > startTime);
   const maxIndex = firstLaterIndex === -1 ? items.length : firstLaterIndex;
-  return clampNumber(preferredIndex, lastEarlierIndex + 1, maxIndex);
+  return clampNumber(currentIndex ?? minIndex, minIndex, maxIndex);
 }
 
 /** A `sortIndex` for an item inserted at `index`, or null when its neighbours leave no gap. */

@@ -1,3 +1,26 @@
 import type * as en from '@/locales/en/plan';
 
-export const plan: typeof en.plan = {}; // SLOT
+export const plan: typeof en.plan = {
+  title: 'Plan',
+  doneCount: '{{doneCount}} von {{totalCount}} erledigt',
+  add: 'Zum Plan hinzufügen',
+  emptyTitle: 'Noch nichts geplant',
+  emptyToday: 'Was steht heute an?',
+  emptyOtherDay: 'Was steht an diesem Tag an?',
+  highlights: { current: 'Jetzt', next: 'Als Nächstes' },
+  addTitle: 'Neuer Eintrag',
+  editTitle: 'Eintrag bearbeiten',
+  titleLabel: 'Titel',
+  titlePlaceholder: 'z. B. Zahnarzt',
+  startTime: 'Beginn',
+  anyTime: 'Ohne Uhrzeit',
+  endTime: 'Ende',
+  openEnd: 'Offen',
+  plannedFor: '„{{title}}“ ist geplant für {{date}}',
+  deleted: '„{{title}}“ gelöscht',
+  reorder: 'Plan sortieren',
+  reorderHint: 'Per Pfeil oder durch Halten und Ziehen',
+  moveUp: 'Nach oben',
+  moveDown: 'Nach unten',
+  position: 'Position {{position}} von {{itemCount}}',
+};

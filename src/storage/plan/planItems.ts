@@ -45,7 +45,6 @@ function allocateSortIndex(store: Store, otherItems: readonly PlanItem[], index:
   return index * SORT_INDEX_GAP;
 }
 
-/** Inserts before the first item that starts later, or else at the end. */
 export function addPlanItem(store: Store, input: PlanItemInput): PlanItem {
   const items = listPlanItems(store, input.date);
   const sortIndex = allocateSortIndex(store, items, findInsertionIndex(items, input.startTime));
