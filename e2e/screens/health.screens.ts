@@ -6,7 +6,9 @@ const FULL_LENGTH = { isFullLength: true };
 const matchCard = (name: string) => new RegExp(`^${name}, `);
 
 defineScreens('health charts', async ({ app, t, captureScreen }) => {
-  await app.openScenario({ scenario: 'demo', path: '/health' });
+  await app.openScenario({ scenario: 'demo' });
+  await captureScreen('health-today', FULL_LENGTH);
+  await app.pressControl(t('tabs.health'), 'tab');
   await captureScreen('health-7-days', FULL_LENGTH);
   await app.pressControl(t('metrics.periods.30d'), 'radio');
   await captureScreen('health-30-days', FULL_LENGTH);

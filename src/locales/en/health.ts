@@ -97,7 +97,7 @@ export const health = {
     current: 'Current',
     end: 'End',
     average: 'Average',
-    lowest: 'Lowest',
+    range: 'Lowest to highest',
     noReading: 'No reading yet',
     chartSummary: '{{name}}, {{range}}. From {{start}} to {{end}}.',
   },

@@ -26,7 +26,7 @@ export function WorkoutTotalsCard({
         subtitle={`${formatDuration(totalMinutes)} · ${t('health.workout.count', { count: workouts.length })}`}
       />
       {listWorkoutTotals(workouts).map(({ workoutType, workoutCount, minutes }) => (
-        <View key={workoutType} accessible className="pb-3">
+        <View key={workoutType} accessible className="py-2">
           <View className="flex-row items-baseline gap-2">
             <Text className="flex-1">
               {t(`health.workoutTypes.${workoutType}`)}
