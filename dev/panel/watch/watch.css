@@ -111,6 +111,7 @@
   justify-items: center;
   gap: 6px;
   margin: auto 10px;
+  text-wrap: balance;
 }
 
 .watch-badge {
@@ -123,13 +124,16 @@
 
 .watch-rings {
   display: grid;
-  grid-template-columns: 1fr 1fr;
+  flex: 1;
+  grid: repeat(2, minmax(0, 1fr)) / 1fr 1fr;
   gap: 4px;
+  min-height: 0;
   padding: 0 8px;
 }
 
 .watch-ring {
   display: grid;
+  grid-template-rows: minmax(0, 1fr) auto;
   place-items: center;
   gap: 2px;
   font-size: 14px;
@@ -140,7 +144,8 @@
 }
 
 .watch-ring svg {
-  width: 62px;
+  height: 100%;
+  overflow: visible;
   rotate: -90deg;
 }
 
