@@ -42,3 +42,51 @@ test('the watch starts a new day at zero while out of range', async ({ app, page
   await expect(watch.getRing('Water 0 L')).toBeVisible();
   await expect(watch.getText('Not synced today')).toBeVisible();
 });
+
+test('a frequent food is logged at its last amount', async ({ app, page }) => {
+  const watch = new Watch(page);
+  await app.openScenario({ scenario: 'demo' });
+  await expect(watch.getRing('Calories 1,343')).toBeVisible();
+
+  await watch.pressButtons('Food page', 'Skyr 250 g · 158 kcal');
+
+  await expect(app.getControl(/^Calories: 1,500 of/)).toBeVisible();
+});
+
+test("the watch follows the phone's language", async ({ app, page }) => {
+  await app.openScenario({ path: '/settings' });
+
+  await app.pressControl('Deutsch', 'radio');
+
+  await expect(new Watch(page).getRing('Wasser 0 l')).toBeVisible();
+});
+
+test('erasing all data on the phone clears the watch', async ({ app, page }) => {
+  const watch = new Watch(page);
+  await app.openScenario({ path: '/settings' });
+  await expect(watch.getText('Today')).toBeVisible();
+
+  await app.pressControl('Erase all data on this phone');
+  await app.pressControl('Erase everything');
+
+  await expect(watch.getText('Open Rundum on your iPhone')).toBeVisible();
+});
+
+test.describe('in the United States', () => {
+  test.use({ locale: 'en-US' });
+
+  test('1500 in yen shows as ¥1,500 on the watch and on the phone', async ({ app, page }) => {
+    const watch = new Watch(page);
+    await app.openScenario({ path: '/settings' });
+    await app.pressControl(/^Currency/);
+    await page.getByRole('main').locator('input').fill('JPY');
+    await app.pressControl(/JPY/);
+    await app.restartApp('/finance');
+
+    await watch.pressButtons('Expense page', 'Enter amount', '1', '5', '00', 'Done');
+    await expect(watch.getText('¥1,500')).toBeVisible();
+    await watch.pressButtons('Food', 'Transport', 'Save');
+
+    await expect(app.getControl(/^Transport.*−¥1,500/)).toBeVisible();
+  });
+});

@@ -1,7 +1,9 @@
 import { readdirSync, readFileSync } from 'node:fs';
 
+import { CATEGORY_ICONS } from '@/components/finance/categories/categoryIcons';
 import { createNumberFormatter } from '@/domain/format/numbers';
 import type { Units } from '@/domain/profile';
+import { SYMBOL_NAMES } from '@/domain/watch/symbols';
 
 import { GERMAN_TEXTS } from '../../dev/panel/watch/texts';
 import formatCases from '../../targets/watch-tests/Fixtures/formats.json';
@@ -47,6 +49,10 @@ describe('the string catalog', () => {
 
     expect(Object.fromEntries(catalogTexts)).toMatchObject(GERMAN_TEXTS);
   });
+});
+
+it('has a symbol for every category icon', () => {
+  expect(new Set(Object.keys(SYMBOL_NAMES))).toEqual(new Set(CATEGORY_ICONS));
 });
 
 describe.each(formatCases)('with $settings.localeTag, $settings.currency', (formatCase) => {
