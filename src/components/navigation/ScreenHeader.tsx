@@ -1,9 +1,11 @@
+import { router } from 'expo-router';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { useIsOnboardingComplete } from '@/hooks/onboarding/useOnboarding';
 
 import { goBack } from './goBack';
 
@@ -13,11 +15,23 @@ interface Props extends PropsWithChildren {
 }
 
 /** The back button and title of a pushed screen, with `children` as its actions. */
-export function ScreenHeader({ title, onBack = goBack, children }: Props): ReactElement {
+export function ScreenHeader({ title, onBack, children }: Props): ReactElement {
   const { t } = useTranslation();
+  const isOnboardingComplete = useIsOnboardingComplete();
+
+  function leaveScreen(): void {
+    // Before onboarding, a deep link cannot fall back to Today.
+    if (isOnboardingComplete || router.canGoBack()) goBack();
+    else router.replace('/onboarding');
+  }
+
   return (
     <View className="min-h-14 flex-row items-center gap-1 pl-1 pr-3.5">
-      <IconButton icon="chevron-back" accessibilityLabel={t('common.back')} onPress={onBack} />
+      <IconButton
+        icon="chevron-back"
+        accessibilityLabel={t('common.back')}
+        onPress={onBack ?? leaveScreen}
+      />
       <View className="flex-1">
         {title !== undefined && (
           <Text variant="heading" role="heading" numberOfLines={2}>
