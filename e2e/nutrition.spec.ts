@@ -1,4 +1,4 @@
-import type { App } from './support/App';
+import { App } from './support/App';
 import { fillFoodForm } from './support/nutrition';
 import { expect, test } from './support/test';
 
@@ -37,6 +37,27 @@ test('food and water are still on Today after a restart', async ({ app }) => {
   await expect(app.getControl(QUARTER_RING)).toBeVisible();
   await expect(app.getControl('Protein: 17 of 120 g')).toBeVisible();
   await expect(app.getControl('Water: 500 of 2,500 ml')).toBeVisible();
+});
+
+test('water logged after midnight keeps its day in Los Angeles', async ({
+  app,
+  browser,
+  context,
+}) => {
+  await app.openScenario({ now: '2027-05-02T00:30:00' });
+  await app.pressControl('Add 250 ml of water');
+  await app.page.evaluate(() => window.rundum.databases.flushWrites());
+
+  const storageState = await context.storageState({ indexedDB: true });
+  const movedApp = new App(
+    await browser.newPage({ storageState, timezoneId: 'America/Los_Angeles' }),
+  );
+  await movedApp.page.goto('/');
+  await movedApp.pressControl('Next day');
+
+  await expect(movedApp.getText(/^Sun,? 2 May$/)).toBeVisible();
+  await expect(movedApp.getControl('Water: 250 of 2,500 ml')).toBeVisible();
+  await movedApp.page.close();
 });
 
 test('a new food takes three taps from Today and the return key', async ({ app, page }) => {

@@ -1,6 +1,9 @@
 import { screen } from '@testing-library/react-native';
 
+import { DEFAULT_TARGETS } from '@/domain/targets';
 import { addWaterEntry, listWaterEntries } from '@/storage/nutrition/waterEntries';
+import { findProfile, saveProfile } from '@/storage/settings/profile';
+import { saveTargets } from '@/storage/settings/targets';
 import type { Store } from '@/storage/store';
 
 import { pressControl, renderApp, runAndFlush, typeText } from '../support/renderApp';
@@ -32,6 +35,32 @@ it('logs on the new day after midnight', async () => {
   await pressControl('Add 250 ml of water');
 
   expect([listAmounts(store), listAmounts(store, '2027-01-23')]).toEqual([[300], [250]]);
+});
+
+it('shows the new day on returning from a night in the background', async () => {
+  const { services } = await renderApp({ now: `${TODAY}T23:50:00`, arrange: addGlass });
+  await runAndFlush(() => services.appState.setStatus('background'));
+  // No timer fires while an app is suspended.
+  jest.setSystemTime(Date.now() + 8 * 3_600_000);
+
+  await runAndFlush(() => services.appState.setStatus('active'));
+
+  expect(screen.getByRole('button', { name: 'Water: 0 of 2,500 ml' })).toBeVisible();
+});
+
+it('reaches a target of 64 oz with four entries of 16 oz', async () => {
+  await renderApp({
+    path: '/nutrition',
+    arrange: (store) => {
+      saveProfile(store, { ...findProfile(store)!, unitVolume: 'oz' });
+      saveTargets(store, TODAY, { ...DEFAULT_TARGETS, waterTargetMl: 1893 });
+    },
+  });
+
+  for (let count = 0; count < 4; count++) await pressControl('Add 16 oz of water');
+  await pressControl('Water: 64 of 64 oz');
+
+  expect(screen.getByText('oz · target reached')).toBeOnTheScreen();
 });
 
 it('names the limit and saves nothing for 4200 ml', async () => {

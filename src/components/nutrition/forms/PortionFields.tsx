@@ -29,8 +29,17 @@ interface Props {
 }
 
 /** The amount with its live preview, and the meal. */
-export function PortionFields(props: Props): ReactElement {
-  const { amountField, mealField, date, nutrientsPer100, lastAmountG, entryId } = props;
+export function PortionFields({
+  amountField,
+  mealField,
+  date,
+  nutrientsPer100,
+  onSubmit,
+  lastAmountG,
+  entryId,
+  autoFocus,
+  amountRef,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { formatInput } = useFormatter();
   const amountG = parseAmountG(amountField.value, useProfile().language);
@@ -45,12 +54,12 @@ export function PortionFields(props: Props): ReactElement {
     <>
       <AmountField
         {...amountField}
-        ref={props.amountRef}
+        ref={amountRef}
         accessibilityLabel={t('nutrition.amount')}
         unit="g"
-        autoFocus={props.autoFocus}
+        autoFocus={autoFocus}
         onStep={(direction) => setAmount(stepAmountG(amountG ?? 0, direction))}
-        onSubmit={props.onSubmit}
+        onSubmit={onSubmit}
       />
       <AmountChips amountG={amountG} lastAmountG={lastAmountG} onSelect={setAmount} />
       <NutrientPreview date={date} nutrients={nutrients} entryId={entryId} />
