@@ -1,10 +1,10 @@
 package datasync
 
 import (
-	"bufio"
 	"context"
 	"fmt"
 	"io"
+	"strconv"
 
 	"github.com/jackc/pgx/v5"
 )
@@ -14,6 +14,7 @@ const (
 	MaxPageChanges = 2000
 	// maxPagePayloadBytes ends a page of large rows early. That bounds memory, and the time on a slow connection.
 	maxPagePayloadBytes = 2 << 20
+	writeChunkBytes     = 64 << 10
 )
 
 // Page is a part of a user's changes, in sequence order.
@@ -24,22 +25,38 @@ type Page struct {
 }
 
 // WriteJSON writes the same document as json.Marshal, which would spend a third of a pull's time on checking
-// payloads that PostgreSQL has encoded. Table names, ids and operations are validated and need no escaping.
+// payloads that PostgreSQL has encoded.
 func (p Page) WriteJSON(output io.Writer) error {
-	writer := bufio.NewWriterSize(output, 32<<10)
-	fmt.Fprintf(writer, `{"cursor":%d,"hasMore":%t,"changes":[`, p.Cursor, p.HasMore)
-	separator := ""
-	for _, change := range p.Changes {
-		fmt.Fprintf(writer, `%s{"table":"%s","rowId":"%s","op":"%s","updatedAt":%d`,
-			separator, change.Table, change.RowID, change.Operation, change.UpdatedAt)
-		if change.Payload != nil {
-			fmt.Fprintf(writer, `,"payload":%s`, []byte(change.Payload))
+	buffer := fmt.Appendf(nil, `{"cursor":%d,"hasMore":%t,"changes":[`, p.Cursor, p.HasMore)
+	for index, change := range p.Changes {
+		if index > 0 {
+			buffer = append(buffer, ',')
 		}
-		fmt.Fprint(writer, "}")
-		separator = ","
+		buffer = appendChangeJSON(buffer, change)
+		if len(buffer) >= writeChunkBytes {
+			if _, err := output.Write(buffer); err != nil {
+				return err
+			}
+			buffer = buffer[:0]
+		}
 	}
-	fmt.Fprint(writer, "]}")
-	return writer.Flush()
+	_, err := output.Write(append(buffer, "]}"...))
+	return err
+}
+
+// appendChangeJSON escapes nothing, because a stored change has a validated table name, id and operation.
+func appendChangeJSON(buffer []byte, change Change) []byte {
+	for _, text := range []string{
+		`{"table":"`, change.Table, `","rowId":"`, change.RowID, `","op":"`, string(change.Operation), `","updatedAt":`,
+	} {
+		buffer = append(buffer, text...)
+	}
+	buffer = strconv.AppendInt(buffer, change.UpdatedAt, 10)
+	if change.Payload != nil {
+		buffer = append(buffer, `,"payload":`...)
+		buffer = append(buffer, change.Payload...)
+	}
+	return append(buffer, '}')
 }
 
 // Pull returns the page of changes that follows the cursor since.
