@@ -5,6 +5,7 @@ import Svg, { Line } from 'react-native-svg';
 import { Text } from '@/components/ui/Text';
 import type { ColorName } from '@/constants/colors';
 import { useColors } from '@/context/appearance';
+import { useIsCompact } from '@/hooks/useIsCompact';
 
 const SWATCH_STROKES = {
   line: { x1: 1.5, x2: 13.5, strokeWidth: 3, strokeLinecap: 'round' },
@@ -22,8 +23,10 @@ export interface LegendItem {
 /** Names the series of a chart. Screen readers get the chart's summary instead. */
 export function ChartLegend({ items }: { items: readonly LegendItem[] }): ReactElement {
   const colors = useColors();
+  // One item per line where space is tight, so that changing values never move the chart.
+  const layoutClass = useIsCompact() ? '' : 'flex-row flex-wrap gap-x-3';
   return (
-    <View className="flex-row flex-wrap gap-x-3" aria-hidden>
+    <View className={layoutClass} aria-hidden>
       {items.map(({ label, value, color, shape }) => (
         <View key={label} className="flex-row items-center gap-1">
           <Svg width={15} height={8}>

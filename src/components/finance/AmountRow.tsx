@@ -13,7 +13,7 @@ export interface AmountRowProps {
   subtitle: string;
   amount: string;
   isIncome?: boolean;
-  /** A small icon before the amount. */
+  /** A small icon after the subtitle. Its label is shown when there is no subtitle. */
   marker?: { icon: IconName; label: string };
   onPress: () => void;
 }
@@ -21,6 +21,7 @@ export interface AmountRowProps {
 /** Unlike the value of a `ListRow`, a long amount never breaks: it moves under the title. */
 export function AmountRow(props: AmountRowProps): ReactElement {
   const { leading, title, subtitle, amount, isIncome = false, marker, onPress } = props;
+  const detail = subtitle || marker?.label;
   return (
     <Touchable
       accessibilityLabel={[title, subtitle, amount, marker?.label].filter(Boolean).join(', ')}
@@ -28,25 +29,27 @@ export function AmountRow(props: AmountRowProps): ReactElement {
       className="min-h-14 flex-row items-center gap-3 py-2"
     >
       {leading}
-      <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-3">
-        <View className="grow basis-24">
-          <Text numberOfLines={2}>{title}</Text>
-          {subtitle !== '' && (
-            <Text variant="detail" color="muted" numberOfLines={3}>
-              {subtitle}
-            </Text>
-          )}
-        </View>
-        <View className="flex-row items-center gap-1.5">
-          {marker && <Icon name={marker.icon} size={15} color="muted" />}
+      <View className="flex-1">
+        <View className="flex-row flex-wrap gap-x-3">
+          <View className="grow basis-20">
+            <Text numberOfLines={2}>{title}</Text>
+          </View>
           <Text
             color={isIncome ? 'accent' : 'text'}
-            weight={isIncome ? 'semibold' : 'regular'}
+            weight={isIncome ? 'semibold' : 'medium'}
             isTabular
           >
             {amount}
           </Text>
         </View>
+        {detail !== undefined && (
+          <View className="flex-row items-center gap-1.5">
+            <Text variant="detail" color="muted" numberOfLines={2} className="min-w-0 shrink">
+              {detail}
+            </Text>
+            {marker && <Icon name={marker.icon} size={15} color="muted" />}
+          </View>
+        )}
       </View>
     </Touchable>
   );

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '@/context/services';
-import { useShowToast } from '@/context/toast';
 import type { DateRange } from '@/domain/dates';
 import type { Transaction, TransactionInput } from '@/domain/transactions';
+import { useLogConfirmation } from '@/hooks/nutrition/useLogConfirmation';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useStoreQuery } from '@/hooks/useStoreQuery';
@@ -13,7 +12,6 @@ import {
   listTransactions,
   updateTransaction,
 } from '@/storage/finance/transactions';
-import { deleteRow } from '@/storage/rows';
 import { transactions } from '@/storage/schema';
 
 /** Newest first. */
@@ -31,18 +29,14 @@ interface TransactionActions {
 
 export function useTransactionActions(): TransactionActions {
   const { t } = useTranslation();
-  const { systemUi } = useServices();
   const { formatMoney } = useFormatter();
   const writeStore = useStoreWrite();
-  const showToast = useShowToast();
+  const confirmLogged = useLogConfirmation(transactions);
   const deleteWithUndo = useDeleteWithUndo(transactions);
 
-  function confirmTransaction({ id, kind, amountCents }: Transaction): void {
-    systemUi.playHaptic('light');
-    showToast({
-      message: t(`finance.transactions.logged.${kind}`, { amount: formatMoney(amountCents) }),
-      onUndo: () => writeStore((store) => deleteRow(store, transactions, id)),
-    });
+  function confirmTransaction(transaction: Transaction): void {
+    const amount = formatMoney(transaction.amountCents);
+    confirmLogged([transaction], t(`finance.transactions.logged.${transaction.kind}`, { amount }));
   }
 
   return {

@@ -28,7 +28,9 @@ export const finance: typeof en.finance = {
     sharesTitle: 'Ausgaben nach Kategorie',
     sharesSummary_one: '{{total}} in 1 Kategorie',
     sharesSummary_other: '{{total}} in {{count}} Kategorien',
-    trendTitle: '12 Monate',
+    trendTitle: 'Verlauf über 12 Monate',
+    monthBalance: 'Saldo {{month}}',
+    monthSummary: '{{month}}: Einnahmen {{income}}, Ausgaben {{expenses}}',
     trendTotals: { income: 'Einnahmen gesamt', expense: 'Ausgaben gesamt' },
   },
   transactions: {
@@ -43,8 +45,8 @@ export const finance: typeof en.finance = {
     searchPlaceholder: 'Notiz, Kategorie oder Betrag',
     count_one: '1 Buchung',
     count_other: '{{count, number}} Buchungen',
-    recurring: 'wiederkehrend',
-    fromWatch: 'von der Uhr',
+    recurring: 'Dauerbuchung',
+    fromWatch: 'Von der Uhr',
     occurrenceHint: 'Gehört zu einer Dauerbuchung. Änderungen gelten nur für diese eine Buchung.',
     logged: {
       expense: 'Ausgabe über {{amount}} eingetragen',

@@ -74,7 +74,7 @@ export function BudgetRow({ usage, month, onPress }: Props): ReactElement {
         <CategoryBadge category={category} />
         <View className="flex-1">
           <View className="flex-row items-baseline gap-2">
-            <Text numberOfLines={2} className="flex-1">
+            <Text numberOfLines={2} className="min-w-0 flex-1">
               {name}
             </Text>
             <Text variant="label" color={colors.text} isTabular>

@@ -30,7 +30,11 @@ export function BalanceCard({ overview }: { overview: MonthOverview }): ReactEle
   const stillDue = { label: t('finance.totals.stillDue'), value: formatMoney(stillDueCents) };
   return (
     <Card className="gap-2">
-      <View accessible>
+      <View
+        accessible
+        role="group"
+        accessibilityLabel={`${t('finance.totals.balance')}: ${balance}`}
+      >
         <Text variant="caption" color="muted">
           {t('finance.totals.balance')}
         </Text>

@@ -8,6 +8,8 @@ import { Card } from '@/components/ui/Card';
 import { CardHeader } from '@/components/ui/CardHeader';
 import { Figure } from '@/components/ui/Figure';
 import { StatisticRow } from '@/components/ui/StatisticRow';
+import { Text } from '@/components/ui/Text';
+import { MISSING_VALUE } from '@/domain/format/numbers';
 import type { MonthTotals } from '@/domain/monthOverview';
 import { sumValues } from '@/domain/numbers';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -17,50 +19,72 @@ const SERIES = [
   { kind: 'expense', field: 'expenseCents', color: 'muted' },
 ] as const;
 
-/** Income and expenses by month, with the figures of the touched or the last month. */
-export function TrendCard({ trend }: { trend: readonly MonthTotals[] }): ReactElement | null {
+function hasTransactions(totals: MonthTotals): boolean {
+  return totals.transactionCount > 0;
+}
+
+function MonthReading({ totals }: { totals: MonthTotals }): ReactElement {
   const { t } = useTranslation();
   const { formatMoney, formatSignedMoney, formatDatePart } = useFormatter();
+  const balance = formatSignedMoney(totals.incomeCents - totals.expenseCents);
+  return (
+    <View accessible className="gap-0.5">
+      <Text variant="detail" color="muted">
+        {t('finance.overview.monthBalance', {
+          month: formatDatePart(totals.month, 'monthAndYear'),
+        })}
+      </Text>
+      <Figure value={hasTransactions(totals) ? balance : MISSING_VALUE} />
+      <ChartLegend
+        items={SERIES.map(({ kind, field, color }) => ({
+          label: t(`finance.totals.${kind}`),
+          value: hasTransactions(totals) ? formatMoney(totals[field]) : MISSING_VALUE,
+          color,
+          shape: 'bar',
+        }))}
+      />
+    </View>
+  );
+}
+
+/** Income and expenses by month, with the figures of the touched or the latest month. */
+export function TrendCard({ trend }: { trend: readonly MonthTotals[] }): ReactElement | null {
+  const { t } = useTranslation();
+  const { formatMoney, formatDatePart } = useFormatter();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
-  const selectedTotals = trend.at(selectedIndex ?? -1);
-  if (!selectedTotals || trend.every((totals) => totals.transactionCount === 0)) return null;
+  const shownTotals =
+    selectedIndex === null ? trend.findLast(hasTransactions) : trend[selectedIndex];
+  if (!shownTotals) return null;
 
   const title = t('finance.overview.trendTitle');
-  const periodTotals = SERIES.map(({ kind, field }) => ({
-    label: t(`finance.overview.trendTotals.${kind}`),
-    value: formatMoney(sumValues(trend.map((totals) => totals[field]))),
-  }));
+  const monthSummaries = trend.filter(hasTransactions).map((totals) =>
+    t('finance.overview.monthSummary', {
+      month: formatDatePart(totals.month, 'month'),
+      income: formatMoney(totals.incomeCents),
+      expenses: formatMoney(totals.expenseCents),
+    }),
+  );
   return (
     <Card padding="rows">
       <CardHeader title={title} />
       <View className="gap-2 pb-3">
-        <View accessible className="gap-1">
-          <Figure
-            value={formatSignedMoney(selectedTotals.incomeCents - selectedTotals.expenseCents)}
-            description={formatDatePart(selectedTotals.month, 'monthAndYear')}
-          />
-          <ChartLegend
-            items={SERIES.map(({ kind, field, color }) => ({
-              label: t(`finance.totals.${kind}`),
-              value: formatMoney(selectedTotals[field]),
-              color,
-              shape: 'bar',
-            }))}
-          />
-        </View>
+        <MonthReading totals={shownTotals} />
         <BarChart
-          accessibilityLabel={`${title}: ${periodTotals.map(({ label, value }) => `${label} ${value}`).join(', ')}`}
+          accessibilityLabel={[title, ...monthSummaries].join('. ')}
           series={SERIES.map(({ field, color }) => ({
             color,
-            values: trend.map((totals) =>
-              totals.transactionCount > 0 ? totals[field] / 100 : null,
-            ),
+            values: trend.map((totals) => (hasTransactions(totals) ? totals[field] / 100 : null)),
           }))}
           xLabels={trend.map(({ month }, x) => ({ x, text: formatDatePart(month, 'narrowMonth') }))}
           selectedIndex={selectedIndex}
           onSelect={setSelectedIndex}
         />
-        <StatisticRow statistics={periodTotals} />
+        <StatisticRow
+          statistics={SERIES.map(({ kind, field }) => ({
+            label: t(`finance.overview.trendTotals.${kind}`),
+            value: formatMoney(sumValues(trend.map((totals) => totals[field]))),
+          }))}
+        />
       </View>
     </Card>
   );

@@ -70,11 +70,13 @@ export function TransactionFilterBar({ filter, onChange }: Props): ReactElement 
               ? formatDatePart(filter.month, 'shortMonthAndYear')
               : t('finance.allMonths')
           }
+          isHighlighted={filter.month !== null}
           onPress={openMonthSheet}
         />
         <Chip
           icon={filter.categoryId ? getCategoryIcon(category) : 'pricetags-outline'}
           label={filter.categoryId ? getCategoryName(category, t) : t('finance.allCategories')}
+          isHighlighted={filter.categoryId !== null}
           onPress={openCategoryMenu}
         />
       </View>

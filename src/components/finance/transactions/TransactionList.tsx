@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, View } from 'react-native';
 
@@ -6,7 +6,7 @@ import { CardSegment } from '@/components/ui/CardSegment';
 import { Figure } from '@/components/ui/Figure';
 import { Text } from '@/components/ui/Text';
 import { SCREEN_PADDING } from '@/constants/layout';
-import type { TransactionDay } from '@/domain/transactions';
+import type { Transaction, TransactionDay } from '@/domain/transactions';
 import type { TransactionFilter } from '@/domain/transactionSearch';
 import { useTransactionSearch } from '@/hooks/finance/useTransactionSearch';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -16,15 +16,13 @@ import { TransactionRow } from './TransactionRow';
 function DayHeader({ day }: { day: TransactionDay }): ReactElement {
   const { formatRelativeDate, formatSignedMoney } = useFormatter();
   return (
-    <View className="bg-background">
-      <View accessible role="heading" className="flex-row items-baseline gap-3 px-4 pb-2 pt-4">
-        <Text variant="caption" color="muted" className="flex-1">
-          {formatRelativeDate(day.date, 'medium')}
-        </Text>
-        <Text variant="detail" weight="semibold" color="muted" isTabular>
-          {formatSignedMoney(day.balanceCents)}
-        </Text>
-      </View>
+    <View accessible role="heading" className="flex-row items-baseline gap-3 px-4 pb-2 pt-4">
+      <Text variant="caption" color="muted" className="flex-1">
+        {formatRelativeDate(day.date, 'medium')}
+      </Text>
+      <Text variant="detail" weight="semibold" color="muted" isTabular>
+        {formatSignedMoney(day.balanceCents)}
+      </Text>
     </View>
   );
 }
@@ -43,13 +41,18 @@ export function TransactionList({ filter, emptyState }: Props): ReactElement {
     () => days.map((day) => ({ key: day.date, day, data: day.transactions })),
     [days],
   );
+  const listRef = useRef<SectionList<Transaction, { day: TransactionDay }>>(null);
+
+  useEffect(() => {
+    listRef.current?.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+  }, [filter]);
+
   return (
     <SectionList
-      // A new filter starts at the top.
-      key={JSON.stringify(filter)}
+      ref={listRef}
       sections={sections}
       keyExtractor={(transaction) => transaction.id}
-      stickySectionHeadersEnabled
+      stickySectionHeadersEnabled={false}
       initialNumToRender={20}
       windowSize={7}
       onEndReached={loadMore}
