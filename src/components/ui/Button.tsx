@@ -12,7 +12,7 @@ import { Touchable } from './Touchable';
 const SHAPES = {
   large: { shapeClass: 'rounded-control px-4 py-[15px]', textVariant: 'body' },
   medium: { shapeClass: 'rounded-xl px-2 py-2', textVariant: 'label' },
-  capsule: { shapeClass: 'rounded-full px-2.5 py-3.5', textVariant: 'label' },
+  capsule: { shapeClass: 'rounded-full px-1.5 py-3.5', textVariant: 'label' },
 } as const;
 
 interface Props {

@@ -21,7 +21,7 @@ export const metrics: typeof en.metrics = {
   averagedDays_one: 'aus {{count}} Tag',
   averagedDays_other: 'aus {{count}} Tagen',
   monthAverage: '{{month}} · Tagesschnitt',
-  daysLogged: 'Erfasste Tage',
+  daysLogged: 'Erfasst',
   countOfTotal: '{{value}} von {{total}}',
   highest: 'Höchstwert',
   noData: 'keine Daten',
