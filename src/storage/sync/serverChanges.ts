@@ -3,26 +3,21 @@ import { and, eq, getTableColumns, getTableName, sql } from 'drizzle-orm';
 import type { Change } from '@/api/sync';
 import { groupItems } from '@/domain/collections';
 import { shouldApplyServerChange } from '@/domain/sync';
-import { definePreparedQuery } from '@/storage/preparedQueries';
 import { recurringEntries, syncQueue, tombstones, transactions } from '@/storage/schema';
 import type { Store, Table } from '@/storage/store';
 import { SYNCED_TABLES, type SyncedTable } from '@/storage/syncedTables';
 
 import { matchIds, matchReferences } from './conditions';
 
-type InsertRow = (store: Store, row: Record<string, unknown>) => void;
-
-function defineInsert(table: Table): InsertRow {
+/** One statement with one JSON parameter, because a statement for each row would block the screen. */
+function insertRows(store: Store, table: Table, rows: Record<string, unknown>[]): void {
   const columnNames = Object.keys(getTableColumns(table));
-  const placeholders = Object.fromEntries(columnNames.map((name) => [name, sql.placeholder(name)]));
-  const getQuery = definePreparedQuery((database) =>
-    database.insert(table).values(placeholders).onConflictDoNothing().prepare(),
-  );
-  return (store, row) => getQuery(store).run(row);
+  const rowsJson = JSON.stringify(rows.map((row) => columnNames.map((name) => row[name])));
+  const values = columnNames.map((_, index) => sql.raw(`value ->> ${index}`));
+  // SQLite needs a WHERE clause to tell ON CONFLICT from the ON of a join.
+  const selection = sql`select ${sql.join(values, sql`, `)} from json_each(${rowsJson}) where true`;
+  store.database.insert(table).select(selection).onConflictDoNothing().run();
 }
-
-const insertTombstone = defineInsert(tombstones);
-const TABLE_WRITERS = SYNCED_TABLES.map((table) => ({ table, insertRow: defineInsert(table) }));
 
 function listReferencedIds(
   store: Store,
@@ -78,24 +73,30 @@ function discardUnpushedOccurrences(store: Store, recurringIds: readonly string[
   discardRows(store, transactions, listReferencedIds(store, syncQueue, transactions, generatedIds));
 }
 
+function applyTableChanges(store: Store, table: SyncedTable, changes: Change[]): void {
+  const winningChanges = listWinningChanges(store, table, changes);
+  if (winningChanges.length === 0) return;
+
+  const ids = winningChanges.map(({ rowId }) => rowId);
+  const rows = winningChanges
+    .filter((change) => change.op === 'upsert')
+    .map(({ rowId, updatedAt, payload }) => ({ id: rowId, updatedAt, ...payload }));
+  const deletions = winningChanges
+    .filter((change) => change.op === 'delete')
+    .map(({ table: tableName, rowId, updatedAt }) => ({ tableName, rowId, updatedAt }));
+  discardRows(store, table, ids);
+  insertRows(store, table, rows);
+  insertRows(store, tombstones, deletions);
+  if (table === recurringEntries) discardUnpushedOccurrences(store, ids);
+}
+
 /** Stores those of `changes` that beat the phone's rows. A row may occur only once in `changes`. */
 export function applyServerChanges(store: Store, changes: readonly Change[]): void {
   const changesByTable = groupItems(changes, (change) => change.table);
   store.runTransaction(() => {
-    for (const { table, insertRow } of TABLE_WRITERS) {
-      const tableName = getTableName(table);
-      const tableChanges = changesByTable.get(tableName);
-      const winningChanges = tableChanges ? listWinningChanges(store, table, tableChanges) : [];
-      if (winningChanges.length === 0) continue;
-
-      const ids = winningChanges.map(({ rowId }) => rowId);
-      discardRows(store, table, ids);
-      if (table === recurringEntries) discardUnpushedOccurrences(store, ids);
-      for (const change of winningChanges) {
-        const { rowId, updatedAt } = change;
-        if (change.op === 'delete') insertTombstone(store, { tableName, rowId, updatedAt });
-        else insertRow(store, { ...change.payload, id: rowId, updatedAt });
-      }
+    for (const table of SYNCED_TABLES) {
+      const tableChanges = changesByTable.get(getTableName(table));
+      if (tableChanges) applyTableChanges(store, table, tableChanges);
     }
   });
 }
