@@ -1,10 +1,10 @@
-import { createApiClient } from '@/api/client';
 import { deleteRow } from '@/storage/rows';
 import { planItems } from '@/storage/schema';
 import { clearRejections, listRejections } from '@/storage/sync/rejections';
 import { linkedAccount } from '@/storage/sync/syncState';
 
 import { setFailureMode } from '../../dev/server/devServerApi';
+import { pushFromNewerApp } from '../../dev/server/testAccounts';
 import {
   createPhonePair,
   listPushedBatches,
@@ -75,8 +75,7 @@ it('stops syncing after a 401 until the next sign-in, which sends the queue', as
 
 it('keeps the queue once a newer app has pushed to the account', async () => {
   const { account, phoneA } = await createPhonePair();
-  const changes = [{ table: 'plan_items', rowId: crypto.randomUUID(), op: 'delete', updatedAt: 1 }];
-  await createApiClient(SERVER_URL, account.token).post('/sync/push?schemaVersion=2', { changes });
+  await pushFromNewerApp(SERVER_URL, account);
   addItem(phoneA.store, 'Dentist');
 
   await phoneA.runSync();

@@ -35,3 +35,9 @@ export async function createTestAccount(apiUrl: string): Promise<TestAccount> {
   const code = await waitForCode(apiUrl, credentials.email);
   return { ...credentials, ...(await signUp(client, { ...credentials, code })) };
 }
+
+/** Raises the account's schema version above the app's. */
+export async function pushFromNewerApp(apiUrl: string, { token }: Session): Promise<void> {
+  const changes = [{ table: 'plan_items', rowId: randomUUID(), op: 'delete', updatedAt: 1 }];
+  await createApiClient(apiUrl, token).post('/sync/push?schemaVersion=999', { changes });
+}

@@ -6,7 +6,12 @@ import { deriveRowId } from '@/domain/rows';
 import { DEFAULT_TARGETS, FIRST_EFFECTIVE_DATE } from '@/domain/targets';
 
 import { setFailureMode } from '../../dev/server/devServerApi';
-import { createCredentials, createTestAccount, waitForCode } from '../../dev/server/testAccounts';
+import {
+  createCredentials,
+  createTestAccount,
+  pushFromNewerApp,
+  waitForCode,
+} from '../../dev/server/testAccounts';
 import { signIn, typeCredentials } from '../support/account';
 import { defineScreens } from '../support/defineScreens';
 import { API_URL } from '../support/environment';
@@ -112,6 +117,12 @@ defineScreens('account status', async ({ app, t, captureScreen }) => {
   await app.pressControl(t('account.deletion.confirm'));
   await app.getText(t('account.failures.serverError')).waitFor();
   await captureScreen('account-delete-failed');
+  await app.pressControl(t('common.cancel'));
+
+  await setFailureMode(API_URL, 'none', account.email);
+  await pushFromNewerApp(API_URL, account);
+  await app.getText(t('account.states.upgradeRequired.title')).waitFor();
+  await captureScreen('account-upgrade');
 });
 
 defineScreens('account problems', async ({ app, t, captureScreen }) => {
@@ -127,6 +138,9 @@ defineScreens('account problems', async ({ app, t, captureScreen }) => {
   await signIn(app, account, t);
   await app.getText(t('account.rejections.title')).waitFor();
   await captureScreen('account-rejected', { isFullLength: true });
+  await app.pressControl(`${t('account.tables.water_entries')}, ${t('common.today')}`);
+  await captureScreen('account-rejection');
+  await app.pressControl(t('common.close'));
 
   await app.page.context().setOffline(true);
   await captureScreen('account-offline');

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { OnboardingStep, type StepProps } from '@/components/onboarding/OnboardingStep';
 import { StepHeading } from '@/components/onboarding/StepHeading';
 import { Button } from '@/components/ui/Button';
+import { IconBadge } from '@/components/ui/IconBadge';
 import { useAccount } from '@/hooks/account/useAccount';
 
 import { AccountIntro } from './AccountIntro';
-import { BackupScopeCard } from './BackupScopeCard';
 import { SettingsChoiceCard } from './SettingsChoiceCard';
 import { SignInButtons } from './SignInButtons';
 import { SyncStatusCard } from './SyncStatusCard';
@@ -25,10 +25,11 @@ export function AccountStep(step: StepProps): ReactElement {
         <StepHeading
           title={t('account.intro.signedInTitle')}
           message={t('account.intro.signedInMessage')}
-        />
+        >
+          <IconBadge icon="person" color="calories" size={84} />
+        </StepHeading>
         <SettingsChoiceCard />
         <SyncStatusCard email={account.email} />
-        <BackupScopeCard />
       </OnboardingStep>
     );
   }

@@ -20,6 +20,8 @@ export function useEraseData(): () => void {
     try {
       await signOut(sync);
       await eraseNotes(services);
+      for (const { id } of await services.notifier.listPending())
+        await services.notifier.cancel(id);
       healthConnection.disconnectPlatform();
       // Last, so that after any failure the user is still in Settings and can try again.
       eraseMainDatabase(sync.store);

@@ -27,7 +27,7 @@ export const account: typeof en.account = {
     showPassword: 'Passwort anzeigen',
     hidePassword: 'Passwort verbergen',
     code: '6-stelliger Code',
-    signInMessage: 'Hol dein Backup auf dieses Handy und halte es aktuell.',
+    signInMessage: 'Hol dein Backup auf dieses Handy.',
     signUpMessage: 'Du bekommst einen Code per E-Mail, um deine Adresse zu bestätigen.',
     forgotPassword: 'Passwort vergessen?',
     forgotPasswordMessage: 'Du bekommst einen Code per E-Mail und legst damit ein neues fest.',
@@ -102,7 +102,6 @@ export const account: typeof en.account = {
     waiting: 'Offen',
     rejected: 'Abgelehnt',
     syncNow: 'Jetzt abgleichen',
-    review: 'Ansehen',
     pullProgress: '{{rowCount, number}} Einträge empfangen',
     pushProgress: '{{rowCount, number}} Einträge gesichert',
     notBackedUp_one: '{{count, number}} Änderung auf diesem Handy ist nicht gesichert.',
@@ -111,7 +110,8 @@ export const account: typeof en.account = {
   rejections: {
     title: 'Abgelehnte Änderungen',
     hint: 'Bearbeite einen Eintrag oder tippe auf „Jetzt abgleichen“, um ihn erneut zu senden.',
-    reason: 'Server: {{reason}}',
+    explanation:
+      'Der Server nimmt einen Wert in diesem Eintrag nicht an, deshalb liegt er nur auf diesem Handy. Falls du das Problem meldest, hilft diese technische Angabe:',
     more: 'und {{rowCount, number}} weitere',
   },
   tables: {

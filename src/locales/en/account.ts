@@ -9,13 +9,13 @@ export const account = {
     message:
       'With an account, your data is backed up and the same on all your phones. Rundum also works without one.',
     signedInTitle: 'You are signed in',
-    signedInMessage: 'You can find your account in Settings at any time.',
+    signedInMessage: 'You can find your account in Settings.',
   },
   scope: {
     syncedTitle: 'In your backup',
     syncedMessage: 'Plan, food, water, finances, goals, habits and settings',
     localTitle: 'Never sent to the server',
-    localMessage: 'Notes and health values, also those you enter yourself',
+    localMessage: 'Notes and health values, including those you enter yourself',
   },
   form: {
     email: 'Email',
@@ -25,7 +25,7 @@ export const account = {
     showPassword: 'Show password',
     hidePassword: 'Hide password',
     code: '6-digit code',
-    signInMessage: 'Bring your backup to this phone and keep it in sync.',
+    signInMessage: 'Bring your backup to this phone.',
     signUpMessage: 'We will email you a code to confirm your address.',
     forgotPassword: 'Forgot password?',
     forgotPasswordMessage: 'We will email you a code to set a new one.',
@@ -77,7 +77,7 @@ export const account = {
       message: 'Another phone uses a newer version of Rundum. Update the app to keep syncing.',
     },
     settingsDiffer: {
-      title: 'One choice left',
+      title: 'Settings differ',
       message: 'This phone and your account have different settings.',
     },
     rejected: {
@@ -96,7 +96,6 @@ export const account = {
     waiting: 'Waiting',
     rejected: 'Rejected',
     syncNow: 'Sync now',
-    review: 'Review',
     pullProgress: '{{rowCount, number}} entries received',
     pushProgress: '{{rowCount, number}} entries backed up',
     notBackedUp_one: '{{count, number}} change on this phone has not been backed up.',
@@ -105,7 +104,8 @@ export const account = {
   rejections: {
     title: 'Rejected changes',
     hint: 'Edit an entry or tap “Sync now” to send it again.',
-    reason: 'Server: {{reason}}',
+    explanation:
+      'The server does not accept a value in this entry, so the entry is only on this phone. If you report the problem, this technical detail helps:',
     more: 'and {{rowCount, number}} more',
   },
   tables: {
