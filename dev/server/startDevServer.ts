@@ -11,7 +11,7 @@ export interface DevServer {
   stopServer: () => Promise<void>;
 }
 
-/** Builds server/dev and runs it on a free loopback port, for tests and benchmarks. */
+/** Builds server/dev and runs it on a free loopback port and a temporary database. */
 export async function startDevServer(): Promise<DevServer> {
   const outputDirectory = await mkdtemp(path.join(tmpdir(), 'rundum-'));
   const binaryPath = path.join(outputDirectory, 'dev-server');
@@ -19,7 +19,7 @@ export async function startDevServer(): Promise<DevServer> {
   await promisify(execFile)('go', ['build', '-o', binaryPath, './dev'], {
     cwd: path.join(__dirname, '../../server'),
   });
-  const server = spawn(binaryPath, [], {
+  const server = spawn(binaryPath, ['-temporary-database'], {
     env: { ...process.env, LISTEN_ADDRESS: '127.0.0.1:0' },
     stdio: ['ignore', 'pipe', 'inherit'],
   });

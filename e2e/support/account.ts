@@ -31,3 +31,22 @@ export async function signOut(app: App, t: TFunction = english) {
     .getByRole('button', { name: t('account.signOut.action') })
     .click();
 }
+
+export async function openAccountScreen(app: App) {
+  await app.pressControl('Settings');
+  await app.pressControl(/^Account, /);
+}
+
+export async function returnToToday(app: App) {
+  await app.pressControl('Back');
+  await app.pressControl('Back');
+}
+
+/** Ends on Today, after the first sync. */
+export async function openSignedIn(app: App, credentials: Credentials) {
+  await app.openScenario();
+  await openAccountScreen(app);
+  await signIn(app, credentials);
+  await app.getText('All backed up').waitFor();
+  await returnToToday(app);
+}
