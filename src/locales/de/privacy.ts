@@ -13,7 +13,7 @@ export const privacy: typeof en.privacy = {
     },
     health: {
       title: 'Gesundheitswerte',
-      text: 'Wenn du es erlaubst, liest Rundum Schritte, aktive Energie, Trainings, Schlaf, Gewicht und Körperfett, nur um sie dir zu zeigen. Die App ändert sie nie und schickt sie nie an den Server. Das gilt auch für Gewicht und Trainings, die du selbst einträgst. Trennst du die Verbindung, werden die gelesenen Werte entfernt.',
+      text: 'Wenn du es erlaubst, liest Rundum Schritte, aktive Energie, Trainings, Schlaf, Gewicht und Körperfett, nur um sie dir zu zeigen. Die App ändert sie nie und schickt sie nie an den Server. Das gilt auch für Gewicht und Trainings, die du selbst einträgst. Nur die heutigen Schritte gehen an deine eigene Apple Watch. Trennst du die Verbindung, werden die gelesenen Werte entfernt.',
     },
     notes: {
       title: 'Notizen',

@@ -11,7 +11,7 @@ export const privacy = {
     },
     health: {
       title: 'Health values',
-      text: 'If you allow it, Rundum reads steps, active energy, workouts, sleep, weight and body fat, only to show them to you. It never changes them and never sends them to the server. The same goes for weights and workouts you enter yourself. Disconnecting removes what was read.',
+      text: 'If you allow it, Rundum reads steps, active energy, workouts, sleep, weight and body fat, only to show them to you. It never changes them and never sends them to the server. The same goes for weights and workouts you enter yourself. Only today’s step count goes to your own Apple Watch. Disconnecting removes what was read.',
     },
     notes: {
       title: 'Notes',
