@@ -11,6 +11,7 @@ import { Touchable } from '@/components/ui/Touchable';
 import type { HealthStatus } from '@/domain/health/status';
 import { useLatestHealthSample } from '@/hooks/health/useHealthSamples';
 import { useHealthStatus, useShownHealthTypes } from '@/hooks/health/useHealthStatus';
+import { useIsCompact } from '@/hooks/useIsCompact';
 
 import { WeightSummaryCard } from './body/WeightSummaryCard';
 import { ReadFailureNotice } from './connection/ReadFailureNotice';
@@ -45,17 +46,19 @@ export function HealthSummaryCards({ date }: { date: string }): ReactElement {
   const status = useHealthStatus();
   const shownTypes = useShownHealthTypes();
   const latestWeight = useLatestHealthSample('weight', date);
+  const isCompact = useIsCompact();
+  const cardClass = isCompact ? '' : 'flex-1';
   return (
     <>
       {status === 'failed' && <ReadFailureNotice />}
       {(shownTypes.length > 0 || latestWeight !== null) && (
-        <View className="flex-row gap-3">
+        <View className={isCompact ? 'gap-3' : 'flex-row gap-3'}>
           {shownTypes.includes('sleep') && (
-            <View className="flex-1">
+            <View className={cardClass}>
               <SleepSummaryCard date={date} />
             </View>
           )}
-          <View className="flex-1">
+          <View className={cardClass}>
             <WeightSummaryCard date={date} />
           </View>
         </View>

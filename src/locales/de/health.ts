@@ -75,6 +75,8 @@ export const health: typeof en.health = {
   openStore: 'Google Play öffnen',
   refresh: 'Aktualisieren',
   lastRead: 'Stand aus {{platform}}: {{date}}, {{time}}',
+  hiddenDenialHint:
+    'Fehlt ein Wert? Den Zugriff prüfst du in Apple Health: Tippe auf dein Bild, dann auf „Apps“ und „Rundum“.',
   today: 'heute',
   total: 'Gesamt',
   targetMet: 'Ziel erreicht',

@@ -21,7 +21,8 @@ export const health = {
     denied: {
       label: 'No access',
       title: 'No access to health data',
-      message: 'Rundum may not read anything yet. Connect again, or allow access in {{platform}}.',
+      message:
+        'Rundum is not allowed to read anything yet. Connect again, or allow access in {{platform}}.',
     },
     loading: {
       label: 'Reading…',
@@ -70,6 +71,8 @@ export const health = {
   openStore: 'Open Google Play',
   refresh: 'Refresh',
   lastRead: 'Read from {{platform}}: {{date}}, {{time}}',
+  hiddenDenialHint:
+    'Missing a value? To check the access, open Apple Health, tap your picture, then Apps, then Rundum.',
   today: 'today',
   total: 'Total',
   targetMet: 'Target met',

@@ -17,12 +17,12 @@ import { useFormatter } from '@/hooks/useFormatter';
 
 import { RefreshButton } from './RefreshButton';
 
-function PartialAccessNotice({ platform }: { platform: string }): ReactElement {
+function AccessNotice({ message }: { message: string }): ReactElement {
   const { t } = useTranslation();
   const { healthSource } = useServices();
-  const label = t('health.openPlatform', { platform });
+  const label = t('health.openPlatform', { platform: useHealthPlatformName() });
   return (
-    <Notice message={useHealthStatusMessage()}>
+    <Notice message={message}>
       <PillButton
         variant="plain"
         label={label}
@@ -39,13 +39,18 @@ export function ConnectionFooter(): ReactElement | null {
   const { formatRelativeDate, formatTime } = useFormatter();
   const platform = useHealthPlatformName();
   const status = useHealthStatus();
+  const statusMessage = useHealthStatusMessage();
+  const hidesDenials = useServices().healthSource.getPlatform() === 'appleHealth';
   const lastReadAt = useLastHealthReadAt();
   if (lastReadAt === null) return null;
 
   const date = formatRelativeDate(toLocalDate(lastReadAt), 'short');
   return (
     <>
-      {status === 'partial' && <PartialAccessNotice platform={platform} />}
+      {status === 'partial' && <AccessNotice message={statusMessage} />}
+      {status === 'connected' && hidesDenials && (
+        <AccessNotice message={t('health.hiddenDenialHint')} />
+      )}
       <View className="items-center pt-2">
         <Text variant="detail" color="muted" className="text-center">
           {t('health.lastRead', { platform, date, time: formatTime(lastReadAt) })}
