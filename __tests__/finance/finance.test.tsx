@@ -220,6 +220,28 @@ describe('recurring entries', () => {
     expect(listDates(store)).toEqual(['2027-01-31']);
   });
 
+  it('lists the next due date again after a pause is resumed', async () => {
+    await renderApp({ path: '/finance/recurring', arrange: (store) => addRent(store) });
+    await pressControl(/^Rent/);
+    await pressControl(/^Pause/);
+    await pressControl('Rent, Monthly, −€800.00');
+
+    await pressControl(/^Resume/);
+
+    expect(getButton('Rent, Monthly · Next: 31 Jan, −€800.00')).toBeOnTheScreen();
+  });
+
+  it('deletes an entry after saying that its transactions stay', async () => {
+    await renderApp({ path: '/finance/recurring', arrange: (store) => addRent(store) });
+    await pressControl(/^Rent/);
+    await pressControl('Delete');
+    expect(screen.getByText(/The existing ones stay/)).toBeOnTheScreen();
+
+    await pressControl('Delete');
+
+    expect(screen.getByText('No recurring entries yet')).toBeOnTheScreen();
+  });
+
   it('creates nothing for the past when an ended entry is extended', async () => {
     const { store } = await renderApp({
       path: '/finance/recurring',

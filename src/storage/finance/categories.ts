@@ -19,6 +19,7 @@ export type CategoryChanges = Partial<Pick<Category, 'name' | 'icon' | 'archived
 
 /** Inserts the ones that are missing; a renamed or archived one stays as it is. */
 export function insertBuiltInCategories(store: Store): void {
+  // Runs on every foreground, so one query replaces a lookup for each category.
   const storedIds = new Set(listCategories(store).map(({ id }) => id));
   store.runTransaction(() => {
     for (const { key, kind, icon } of BUILT_IN_CATEGORIES) {

@@ -15,6 +15,7 @@ import { CumulativeSpendingChart } from './CumulativeSpendingChart';
 
 /** A longer balance does not fit a 320 pt screen in the display size. */
 const MAX_DISPLAY_LENGTH = 12;
+const MAX_FONT_SCALE = 1.2;
 
 export function BalanceCard({ overview }: { overview: MonthOverview }): ReactElement {
   const { t } = useTranslation();
@@ -41,6 +42,7 @@ export function BalanceCard({ overview }: { overview: MonthOverview }): ReactEle
         <Text
           variant={balance.length > MAX_DISPLAY_LENGTH ? longVariant : 'display'}
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           adjustsFontSizeToFit
         >
           {balance}

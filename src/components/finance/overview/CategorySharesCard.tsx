@@ -77,6 +77,7 @@ export function CategorySharesCard({ overview }: { overview: MonthOverview }): R
           <Text
             variant={total.length > MAX_HEADING_LENGTH ? 'label' : 'heading'}
             numberOfLines={1}
+            maxFontSizeMultiplier={1}
             adjustsFontSizeToFit
           >
             {total}
