@@ -12,7 +12,8 @@ export function SheetContent({ children }: PropsWithChildren): ReactElement {
 
   function revealFocusedField(viewportHeight: number): void {
     if (!contentRef.current) return;
-    focusedField.current?.measureLayout(contentRef.current, (_x, y, _width, height) => {
+    // Focus also bubbles from controls that cannot be measured, such as a switch in the preview.
+    focusedField.current?.measureLayout?.(contentRef.current, (_x, y, _width, height) => {
       const offsetY = y + height + SPACE_UNDER_FIELD - viewportHeight;
       if (offsetY > 0) scrollRef.current?.scrollTo({ y: Math.min(offsetY, y) });
     });
