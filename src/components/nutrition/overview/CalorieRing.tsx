@@ -27,7 +27,7 @@ export function CalorieRing({ date, onPress }: Props): ReactElement {
   const isLarge = useWindowDimensions().width >= MIN_WIDTH_FOR_LARGE_RING;
   const { kcalTarget } = useTargets(date);
   const kcal = Math.round(useNutrientTotals(date).kcal);
-  const size = isLarge ? 140 : 116;
+  const size = isLarge ? 140 : 120;
 
   function describeDifference(): string {
     if (kcal === kcalTarget) return t('nutrition.targetReached');
