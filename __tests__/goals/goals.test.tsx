@@ -149,16 +149,19 @@ it('restores a goal with its entries from the archive', async () => {
 });
 
 it.each([
-  ['Delete', 0],
-  ['Cancel', 1],
-])('answers the question before deleting with "%s"', async (answer, expectedGoalCount) => {
-  const { store } = await renderGoalsTab();
-  await chooseFromDetailMenu('Delete');
+  [0, 'Delete'],
+  [1, 'Cancel'],
+])(
+  'leaves a goal count of %i after "%s" in the confirmation',
+  async (expectedGoalCount, answer) => {
+    const { store } = await renderGoalsTab();
+    await chooseFromDetailMenu('Delete');
 
-  await pressControl(answer);
+    await pressControl(answer);
 
-  expect(listGoals(store, 'active')).toHaveLength(expectedGoalCount);
-});
+    expect(listGoals(store, 'active')).toHaveLength(expectedGoalCount);
+  },
+);
 
 it('shows the not-found screen for an unknown goal', async () => {
   await renderApp({ path: '/goals/unknown' });

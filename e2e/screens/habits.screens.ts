@@ -4,7 +4,10 @@ const LONG_TITLE = 'Jeden Abend zehn Minuten Rückengymnastik und Entspannungsü
 const WEEKEND_NAMES = { en: ['Saturday', 'Sunday'], de: ['Samstag', 'Sonntag'] };
 
 defineScreens('new habit', async ({ app, t, language, captureScreen }) => {
-  await app.openScenario({ path: '/goals' });
+  await app.openScenario();
+  await captureScreen('habits-none-on-today', { isFullLength: true });
+
+  await app.pressControl(`${t('habits.title')}, ${t('habits.noneCreated')}`);
   await app.pressControl(t('habits.add'));
   await app.pressControl(t('habits.presets.weekend'), 'radio');
   for (const weekday of WEEKEND_NAMES[language]) await app.pressControl(weekday, 'checkbox');
@@ -30,4 +33,11 @@ defineScreens('habit with history', async ({ app, t, language, captureScreen }) 
   await app.pressControl(t('common.edit'));
   await app.pressControl(t('habits.presets.workdays'), 'radio');
   await captureScreen('habits-schedule-change');
+
+  await app.pressControl(t('common.save'));
+  await app.pressControl(t('common.more'));
+  await app.pressControl(t('goals.archive.action'));
+  await app.pressControl(t('common.more'));
+  await app.pressControl(new RegExp(`^${t('goals.archive.title')},`));
+  await captureScreen('habits-archived');
 });

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import type { ColorName } from '@/constants/colors';
+import { useToday } from '@/context/selectedDate';
 import type { HabitDayState } from '@/domain/habitSchedules';
 import { useIsCompact } from '@/hooks/useIsCompact';
 
@@ -13,36 +14,49 @@ interface DayStyle {
   color: ColorName;
 }
 
-export const DAY_STYLES: Record<HabitDayState, DayStyle> = {
-  done: { circleClass: 'border-accent bg-accent', color: 'onAccent' },
-  extra: { circleClass: 'border-dashed border-accent bg-accentTint', color: 'accent' },
-  due: { circleClass: 'border-muted bg-muted opacity-20', color: 'text' },
+type DayStyles = Record<HabitDayState, DayStyle>;
+
+export const DAY_STYLES: DayStyles = {
+  done: { circleClass: 'bg-accent', color: 'onAccent' },
+  extra: { circleClass: 'border border-dashed border-accent bg-accentTint', color: 'accent' },
+  due: { circleClass: 'bg-muted opacity-20', color: 'text' },
   notDue: { color: 'muted' },
 };
 
-const TODAY_STYLES: Record<HabitDayState, DayStyle> = {
+const TODAY_STYLES: DayStyles = {
   ...DAY_STYLES,
-  due: { circleClass: 'border-2 border-accent bg-transparent', color: 'accent' },
-  notDue: { color: 'accent' },
+  due: { circleClass: 'border-2 border-accent', color: 'accent' },
+  notDue: { circleClass: 'border border-muted opacity-30', color: 'muted' },
 };
+
+const FUTURE_STYLES: DayStyles = {
+  ...DAY_STYLES,
+  due: { circleClass: 'border border-border bg-field', color: 'muted' },
+};
+
+function getDayStyles(date: string | undefined, today: string): DayStyles {
+  if (date === undefined || date < today) return DAY_STYLES;
+  return date === today ? TODAY_STYLES : FUTURE_STYLES;
+}
 
 interface Props {
   text: string;
   state: HabitDayState;
-  isToday?: boolean;
+  /** Omitted for a weekday of a schedule. */
+  date?: string;
 }
 
-export function DayCircle({ text, state, isToday = false }: Props): ReactElement {
-  const { circleClass, color } = (isToday ? TODAY_STYLES : DAY_STYLES)[state];
+export function DayCircle({ text, state, date }: Props): ReactElement {
+  const { circleClass, color } = getDayStyles(date, useToday())[state];
   const sizeClass = useIsCompact() ? 'h-8 w-8' : 'h-9 w-9';
   return (
     <View className={`items-center justify-center ${sizeClass}`}>
       {circleClass !== undefined && (
-        <View className={`absolute inset-0 rounded-full border ${circleClass}`} />
+        <View className={`absolute inset-0 rounded-full ${circleClass}`} />
       )}
       <Text
         variant="detail"
-        weight={state === 'notDue' && !isToday ? 'regular' : 'semibold'}
+        weight={state === 'notDue' ? 'regular' : 'semibold'}
         color={color}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
       >

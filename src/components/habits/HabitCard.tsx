@@ -41,7 +41,7 @@ function HabitWeek({ status: { habit, recentDoneDates } }: { status: HabitStatus
             key={date}
             text={text}
             state={getHabitDayState(habit.schedules, date, isDone)}
-            isToday={date === today}
+            date={date}
           />
         ))}
       </Touchable>

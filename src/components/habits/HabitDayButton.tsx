@@ -25,7 +25,7 @@ export function HabitDayButton({ habit, date, text, isDone }: Props): ReactEleme
   const today = useToday();
   const saveCheck = useSaveHabitCheck(habit.id, date);
   const state = getHabitDayState(habit.schedules, date, isDone);
-  const circle = <DayCircle text={text} state={state} isToday={date === today} />;
+  const circle = <DayCircle text={text} state={state} date={date} />;
 
   if (date > today) {
     return (

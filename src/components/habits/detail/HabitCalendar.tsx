@@ -24,7 +24,7 @@ function CalendarLegend(): ReactElement {
     <View aria-hidden className="flex-row flex-wrap justify-center gap-x-4 px-3">
       {LEGEND_STATES.map((state) => (
         <View key={state} className="flex-row items-center gap-1.5">
-          <View className={`h-3.5 w-3.5 rounded-full border ${DAY_STYLES[state].circleClass}`} />
+          <View className={`h-3.5 w-3.5 rounded-full ${DAY_STYLES[state].circleClass}`} />
           <Text variant="detail" color="muted">
             {t(`habits.legend.${state}`)}
           </Text>
