@@ -12,6 +12,7 @@ it.each([
   [PermissionStatus.UNDETERMINED, false, true, 'undetermined'],
   [PermissionStatus.DENIED, false, true, 'undetermined'],
   [PermissionStatus.DENIED, false, false, 'denied'],
+  [PermissionStatus.DENIED, true, true, 'denied'],
 ])('maps status %s, granted %s, canAskAgain %s to %s', (status, granted, canAskAgain, expected) => {
   expect(toPermission({ status, granted, canAskAgain, expires: 'never' })).toBe(expected);
 });

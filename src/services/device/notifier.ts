@@ -13,13 +13,14 @@ const FOREGROUND_BEHAVIOR: Notifications.NotificationBehavior = {
   shouldSetBadge: false,
 };
 
-/** Reads `status`, because on Android `granted` ignores the app's notification switch. */
+/** On Android, `granted` ignores the app's notification switch, which no prompt can turn on. */
 export function toPermission({
   status,
+  granted,
   canAskAgain,
 }: Notifications.NotificationPermissionsStatus): NotificationPermission {
   if (status === Notifications.PermissionStatus.GRANTED) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
+  return canAskAgain && !granted ? 'undetermined' : 'denied';
 }
 
 export function toRequestInput({
