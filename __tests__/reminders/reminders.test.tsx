@@ -22,8 +22,9 @@ function enablePlanReminders(store: Store, { notifier }: FakeServices) {
   reminderPreferences.setValue(store, { ...DEFAULT_REMINDER_PREFERENCES, isPlanEnabled: true });
 }
 
+/** Queries by label, because Testing Library's role query skips Android's native switch. */
 function setSwitch(name: string, value: boolean) {
-  return runAndFlush(() => fireEvent(screen.getByRole('switch', { name }), 'valueChange', value));
+  return runAndFlush(() => fireEvent(screen.getByLabelText(name), 'valueChange', value));
 }
 
 it('neither asks for permission nor schedules by default', async () => {
