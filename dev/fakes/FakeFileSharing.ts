@@ -2,7 +2,8 @@ import type { FileSharing, TemporaryFile } from '@/services/fileSharing';
 
 import { createFakeState, type FakeState } from './FakeState';
 
-export const SHARING_FAILURES = ['none', 'write', 'share'] as const;
+/** With "hang", the share sheet never closes. */
+export const SHARING_FAILURES = ['none', 'write', 'share', 'hang'] as const;
 
 export interface SharedFile {
   fileName: string;
@@ -44,6 +45,7 @@ export function createFakeFileSharing(): FakeFileSharing {
         if (failure.getValue() === 'share') {
           return Promise.reject(new Error('simulated share failure'));
         }
+        if (failure.getValue() === 'hang') return new Promise(() => undefined);
         lastSharedFile.setValue({ fileName, mimeType, bytes: concatenateBytes(chunks) });
         return Promise.resolve();
       },
