@@ -15,4 +15,13 @@ defineScreens('export', async ({ app, t, captureScreen }) => {
   await app.pressControl(t('common.retry'));
   await expect(page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '100');
   await captureScreen('export-progress');
+
+  // Without its migration log, the health cache fails to open on the next start.
+  await page.evaluate(async () => {
+    const cache = await window.rundum.databases.openHealthCacheDatabase();
+    cache.run('delete from __drizzle_migrations');
+  });
+  await app.restartApp('/export');
+  await expect(app.getText(t('dataExport.healthUnavailable'))).toBeVisible();
+  await captureScreen('export-without-health');
 });

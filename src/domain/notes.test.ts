@@ -39,10 +39,12 @@ describe('getNotePreview', () => {
     expect(actual).toEqual({ heading: 'Tickets', excerpt: 'Hotel' });
   });
 
-  it('starts the excerpt at the line that matches the search', () => {
-    const actual = getNotePreview({ title: 'Trip', body: 'Tickets\nHotel\nMap' }, 'trip hotel');
+  it('starts the excerpt four words before the match', () => {
+    const note = { title: 'Trip', body: 'Buy the tickets and then book a hotel nearby' };
 
-    expect(actual.excerpt).toBe('Hotel · Map');
+    const actual = getNotePreview(note, 'trip hotel');
+
+    expect(actual.excerpt).toBe('… and then book a hotel nearby');
   });
 });
 

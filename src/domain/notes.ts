@@ -4,6 +4,7 @@ import { createSearchMatcher } from './search';
 
 const RECENT_DAY_COUNT = 7;
 const MAX_PREVIEW_LENGTH = 200;
+const CONTEXT_WORD_COUNT = 4;
 
 export interface NoteText {
   title: string;
@@ -31,19 +32,23 @@ export function searchNotes(notes: Note[], query: string): Note[] {
   return notes.filter(({ title, body }) => matchesQuery(`${title}\n${body}`));
 }
 
-/**
- * A note without a title is headed by its first line. The excerpt is the text after the heading,
- * from the first line that contains a word of `query`.
- */
+/** Starts shortly before the first word that matches a word of `query`. */
+function getExcerpt(text: string, query: string): string {
+  const wordMatchers = query.trim().split(/\s+/).map(createSearchMatcher);
+  const words = text.split(' ');
+  const matchIndex = words.findIndex((word) => wordMatchers.some((matches) => matches(word)));
+  const startIndex = matchIndex - CONTEXT_WORD_COUNT;
+  return startIndex > 0 ? `… ${words.slice(startIndex).join(' ')}` : text;
+}
+
+/** A note without a title is headed by its first line. */
 export function getNotePreview(note: NoteText, query = ''): { heading: string; excerpt: string } {
   const [heading = '', ...lines] = [note.title, ...note.body.split('\n')]
     .map((line) => line.trim())
     .filter((line) => line !== '');
-  const wordMatchers = query.trim().split(/\s+/).map(createSearchMatcher);
-  const matchIndex = lines.findIndex((line) => wordMatchers.some((matches) => matches(line)));
   return {
     heading: heading.slice(0, MAX_PREVIEW_LENGTH),
-    excerpt: lines.slice(Math.max(matchIndex, 0)).join(' · ').slice(0, MAX_PREVIEW_LENGTH),
+    excerpt: getExcerpt(lines.join(' · '), query).slice(0, MAX_PREVIEW_LENGTH),
   };
 }
 

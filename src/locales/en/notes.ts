@@ -19,7 +19,7 @@ export const notes = {
     passcodeMissing: {
       title: 'Set a device passcode to use Notes',
       message:
-        'Notes open the way your phone does. Set a passcode in its settings, then come back.',
+        'Notes unlock the same way as your phone. Add a passcode in your phone’s settings, then come back.',
     },
     keyMissing: {
       title: 'The key to your notes is missing',
@@ -42,7 +42,7 @@ export const notes = {
   resetConfirm: 'Delete all notes',
   emptyTitle: 'No notes yet',
   emptyMessage:
-    'Write down what only you should see. Notes are in no backup, so they do not move to a new phone.',
+    'Write down what only you should see. Notes are not backed up, so they do not move to a new phone.',
   new: 'New',
   newNote: 'New note',
   search: 'Search notes',

@@ -8,6 +8,9 @@ function throwTypeError() {
   throw new TypeError(`cannot save ${MARKER}`);
 }
 
+// The SDK wraps the global handler on its first start, and Jest's own would rethrow.
+beforeAll(() => ErrorUtils.setGlobalHandler(() => undefined));
+
 it('sends nothing without a DSN', async () => {
   const { reporter, envelopes } = createRecordingReporter({ dsn: '' });
 
@@ -56,6 +59,18 @@ it.each([
 
   expect(envelopes).toHaveLength(1);
   expect(JSON.stringify(envelopes)).not.toContain(MARKER);
+});
+
+it('reports an uncaught error as fatal, without its message', async () => {
+  const { events } = createRecordingReporter();
+
+  await ErrorUtils.getGlobalHandler()(new RangeError(MARKER), true);
+  await Sentry.flush();
+
+  expect(events).toMatchObject([
+    { level: 'fatal', exception: { values: [{ type: 'RangeError' }] } },
+  ]);
+  expect(JSON.stringify(events)).not.toContain(MARKER);
 });
 
 it('removes what other code attaches to an event', async () => {

@@ -31,7 +31,8 @@ export function createSentryCrashReporter(
     defaultIntegrations: false,
     integrations: [
       createErrorDescriptionIntegration(),
-      Sentry.reactNativeErrorHandlersIntegration(),
+      // Hermes reports unhandled rejections itself, so Promise needs no replacement.
+      Sentry.reactNativeErrorHandlersIntegration({ patchGlobalPromise: false }),
       Sentry.createReactNativeRewriteFrames(),
       Sentry.dedupeIntegration(),
     ],
