@@ -91,6 +91,10 @@ export function applyPushResults(store: Store, changes: Change[], results: PushR
       else getRejectQuery(store).run({ ...changes[index], error: result.error });
     });
     applyServerChanges(store, serverChanges);
+    // Whatever the server returned, no pushed version may stay waiting, or the push would never end.
+    results.forEach(({ status }, index) => {
+      if (status === 'superseded') getDequeueQuery(store).run(changes[index]);
+    });
     store.markChanged(syncQueue);
   });
 }
