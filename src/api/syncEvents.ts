@@ -30,6 +30,7 @@ export function subscribeSyncEvents(options: SyncEventOptions): Unsubscribe {
     options.onClose({ isUnauthorized: code === UNAUTHORIZED_CLOSE_CODE });
 
   return () => {
+    socket.onopen = null;
     socket.onmessage = null;
     socket.onclose = null;
     socket.close();
