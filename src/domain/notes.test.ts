@@ -30,7 +30,7 @@ describe('getNotePreview', () => {
   it('joins the lines of the body', () => {
     const actual = getNotePreview({ title: 'Trip', body: 'Tickets\n\n  Hotel \r\nMap' });
 
-    expect(actual).toEqual({ heading: 'Trip', excerpt: 'Tickets · Hotel · Map' });
+    expect(actual).toEqual({ heading: 'Trip', excerpt: 'Tickets\u00A0· Hotel\u00A0· Map' });
   });
 
   it('heads a note without a title with its first line', () => {

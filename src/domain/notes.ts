@@ -5,6 +5,8 @@ import { createSearchMatcher } from './search';
 const RECENT_DAY_COUNT = 7;
 const MAX_PREVIEW_LENGTH = 200;
 const CONTEXT_WORD_COUNT = 4;
+/** The no-break space keeps the dot from starting a line or an excerpt. */
+const LINE_SEPARATOR = '\u00A0· ';
 
 export interface NoteText {
   title: string;
@@ -48,7 +50,7 @@ export function getNotePreview(note: NoteText, query = ''): { heading: string; e
     .filter((line) => line !== '');
   return {
     heading: heading.slice(0, MAX_PREVIEW_LENGTH),
-    excerpt: getExcerpt(lines.join(' · '), query).slice(0, MAX_PREVIEW_LENGTH),
+    excerpt: getExcerpt(lines.join(LINE_SEPARATOR), query).slice(0, MAX_PREVIEW_LENGTH),
   };
 }
 
