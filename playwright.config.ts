@@ -32,7 +32,7 @@ export default defineConfig({
       timeout: 300_000,
     },
     {
-      command: `expo export --platform web --output-dir dist dev && sirv dev/dist --single --quiet --port ${APP_PORT}`,
+      command: `npm run --workspace dev build && sirv dev/dist --single --quiet --port ${APP_PORT}`,
       env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
       port: APP_PORT,
       reuseExistingServer: !process.env.CI,

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { DateRange } from '@/domain/dates';
 import type { Transaction, TransactionInput } from '@/domain/transactions';
-import { useLogConfirmation } from '@/hooks/nutrition/useLogConfirmation';
+import { useLogConfirmation } from '@/hooks/useLogConfirmation';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useStoreQuery } from '@/hooks/useStoreQuery';

@@ -16,7 +16,7 @@ import {
 import { addFood } from '@/storage/nutrition/foods';
 import { foodEntries } from '@/storage/schema';
 
-import { useLogConfirmation } from './useLogConfirmation';
+import { useLogConfirmation } from '@/hooks/useLogConfirmation';
 import { useNutrientFormatter } from './useNutrientFormatter';
 
 export function useFoodEntries(date: string): FoodEntry[] {

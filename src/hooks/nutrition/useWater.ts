@@ -16,7 +16,7 @@ import {
 } from '@/storage/nutrition/waterEntries';
 import { waterEntries } from '@/storage/schema';
 
-import { useLogConfirmation } from './useLogConfirmation';
+import { useLogConfirmation } from '@/hooks/useLogConfirmation';
 
 export function useWaterEntries(date: string): WaterEntry[] {
   return useStoreQuery(['waterEntries', date], [waterEntries], (store) =>
