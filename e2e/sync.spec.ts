@@ -63,8 +63,8 @@ test('shows progress and accepts entries during a large first sync', async ({ ap
     await sendChanges(client, Array.from({ length: 420 }, createMillilitreChange));
   }
   await app.openScenario({ path: '/account' });
-  const heldRoutes: Route[] = [];
-  await app.page.route(/since=2000/, (route) => void heldRoutes.push(route));
+  const pendingRoutes: Route[] = [];
+  await app.page.route(/since=2000/, (route) => void pendingRoutes.push(route));
 
   await signIn(app, account);
   await expect(app.getText('2,000 entries received')).toBeVisible();
@@ -72,7 +72,7 @@ test('shows progress and accepts entries during a large first sync', async ({ ap
   await app.pressControl('Add 250 ml of water');
   await expect(app.getControl('Water: 2,250 of 2,500 ml')).toBeVisible();
 
-  await Promise.allSettled(heldRoutes.map((route) => route.continue()));
+  await Promise.allSettled(pendingRoutes.map((route) => route.continue()));
   await app.page.unrouteAll();
   await expect(app.getControl('Water: 2,350 of 2,500 ml')).toBeVisible();
 });

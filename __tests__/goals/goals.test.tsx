@@ -4,7 +4,7 @@ import { addGoalEntry } from '@/storage/goals/goalEntries';
 import { addGoal, listGoals, setGoalArchived } from '@/storage/goals/goals';
 import type { Store } from '@/storage/store';
 
-import { SAVINGS_GOAL } from '../support/goalFixtures';
+import { SAVINGS_GOAL } from '../support/goals';
 import { pressControl, renderApp, typeText } from '../support/renderApp';
 
 function addSavingsGoal(store: Store, savedAmount = 3200) {

@@ -12,7 +12,7 @@ import { pressControl, renderApp, runAndFlush, typeText } from '../support/rende
 
 const NOTE = { title: 'Bike', body: 'Spare key' };
 const LOCKED_TITLE = 'Your notes are locked';
-const HIDDEN_TOO = { includeHiddenElements: true };
+const INCLUDE_HIDDEN = { includeHiddenElements: true };
 
 async function renderNotes(path: string, arrange?: (services: FakeServices) => unknown) {
   const { services } = await renderApp({
@@ -38,7 +38,7 @@ describe('lock', () => {
     await renderNotes('/notes/bike', cancelPrompts);
 
     expect(screen.getByText(LOCKED_TITLE)).toBeOnTheScreen();
-    expect(screen.queryByDisplayValue(NOTE.body, HIDDEN_TOO)).toBeNull();
+    expect(screen.queryByDisplayValue(NOTE.body, INCLUDE_HIDDEN)).toBeNull();
   });
 
   it('unlocks on a retry, with a button that names the method', async () => {
@@ -91,7 +91,7 @@ describe('lock', () => {
 
     await runAndFlush(() => router.push('/export'));
 
-    expect(screen.queryByText(NOTE.body, HIDDEN_TOO)).toBeNull();
+    expect(screen.queryByText(NOTE.body, INCLUDE_HIDDEN)).toBeNull();
     expect(services.notesDatabase.connectionCount.getValue()).toBe(0);
   });
 
@@ -150,7 +150,7 @@ describe('lock', () => {
     await renderNotes('/notes', ({ secureStore }) => secureStore.removeItem(NOTES_KEY_NAME));
 
     await pressControl('Reset Notes');
-    expect(screen.getByText('The key to your notes is missing', HIDDEN_TOO)).toBeOnTheScreen();
+    expect(screen.getByText('The key to your notes is missing', INCLUDE_HIDDEN)).toBeOnTheScreen();
 
     await pressControl('Delete all notes');
     expect(screen.getByText('No notes yet')).toBeOnTheScreen();

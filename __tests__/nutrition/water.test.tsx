@@ -10,7 +10,7 @@ import { pressControl, renderApp, runAndFlush, typeText } from '../support/rende
 
 const TODAY = '2027-01-22';
 
-const addGlass = (store: Store) => addWaterEntry(store, { date: TODAY, amountMl: 300 });
+const addWaterToday = (store: Store) => addWaterEntry(store, { date: TODAY, amountMl: 300 });
 const listAmounts = (store: Store, date = TODAY) =>
   listWaterEntries(store, date).map((entry) => entry.amountMl);
 
@@ -29,7 +29,7 @@ it('logs 250 ml with one tap on Today', async () => {
 });
 
 it('logs on the new day after midnight', async () => {
-  const { services, store } = await renderApp({ now: `${TODAY}T23:50:00`, arrange: addGlass });
+  const { services, store } = await renderApp({ now: `${TODAY}T23:50:00`, arrange: addWaterToday });
   await runAndFlush(() => services.clock.setTime(Date.parse('2027-01-23T08:00:00')));
 
   await pressControl('Add 250 ml of water');
@@ -38,7 +38,7 @@ it('logs on the new day after midnight', async () => {
 });
 
 it('shows the new day on returning from a night in the background', async () => {
-  const { services } = await renderApp({ now: `${TODAY}T23:50:00`, arrange: addGlass });
+  const { services } = await renderApp({ now: `${TODAY}T23:50:00`, arrange: addWaterToday });
   await runAndFlush(() => services.appState.setStatus('background'));
   // No timer fires while an app is suspended.
   jest.setSystemTime(Date.now() + 8 * 3_600_000);
@@ -103,7 +103,7 @@ it('asks before discarding a typed amount', async () => {
 });
 
 it('restores a deleted entry with Undo', async () => {
-  const { store } = await renderApp({ path: '/nutrition', arrange: addGlass });
+  const { store } = await renderApp({ path: '/nutrition', arrange: addWaterToday });
   await pressControl('300 ml, 14:00');
   await pressControl('Delete');
 
@@ -113,7 +113,7 @@ it('restores a deleted entry with Undo', async () => {
 });
 
 it('moves an entry to another date', async () => {
-  const { store } = await renderApp({ path: '/nutrition', arrange: addGlass });
+  const { store } = await renderApp({ path: '/nutrition', arrange: addWaterToday });
   await pressControl('300 ml, 14:00');
 
   await pressControl('Date, Today');

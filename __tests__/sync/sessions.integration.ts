@@ -5,9 +5,9 @@ import { deleteRow } from '@/storage/rows';
 import { planItems } from '@/storage/schema';
 import { eraseMainDatabase } from '@/storage/sync/erase';
 import { linkedAccount } from '@/storage/sync/syncState';
-import { loadToken, removeToken } from '@/sync/connection';
 import { deleteLinkedAccount, signOut } from '@/sync/session';
 
+import { loadToken, removeToken } from '@/sync/token';
 import { setFailureMode } from '../../dev/server/devServerApi';
 import { createTestAccount } from '../../dev/server/testAccounts';
 import {

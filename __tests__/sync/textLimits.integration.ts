@@ -6,9 +6,9 @@ import { createCategorySchema } from '@/domain/categories';
 import { createFoodSchema } from '@/domain/foodForms';
 import { createGoalSchema } from '@/domain/goalForms';
 import { habitSchema } from '@/domain/habits';
-import { createPaymentSchema } from '@/domain/paymentSchema';
+import { createPaymentSchema } from '@/domain/paymentForms';
 import { planItemSchema } from '@/domain/plan';
-import { enqueueAllRows, listWaitingChanges } from '@/storage/sync/queue';
+import { enqueueAllRows, listPendingChanges } from '@/storage/sync/queue';
 import { SYNCED_TABLES } from '@/storage/syncedTables';
 
 import { seedHistory } from '../../dev/scenarios/seedHistory';
@@ -34,7 +34,7 @@ beforeAll(async () => {
   const { store } = await createPhone();
   seedHistory(store, { language: 'en', today: '2027-01-22', dayCount: 30, seed: 1 });
   enqueueAllRows(store);
-  exampleChanges = SYNCED_TABLES.flatMap((table) => listWaitingChanges(store, [table], 1));
+  exampleChanges = SYNCED_TABLES.flatMap((table) => listPendingChanges(store, [table], 1));
   ({ token } = await createTestAccount(SERVER_URL));
 });
 

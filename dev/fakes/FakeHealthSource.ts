@@ -1,7 +1,13 @@
-import { clampDate, listDates, toInstant, toLocalDate } from '@/domain/dates';
+import {
+  clampDate,
+  listDates,
+  MINUTE_MS,
+  toInstant,
+  toLocalDate,
+  type Interval,
+} from '@/domain/dates';
 import { HEALTH_TYPES, type HealthType } from '@/domain/health/samples';
 import type { HealthAvailability } from '@/domain/health/status';
-import { MINUTE_MS, type Interval } from '@/domain/sleep';
 import type { Clock } from '@/services/clock';
 import type { HealthPlatform, HealthSource } from '@/services/healthSource';
 

@@ -1,8 +1,14 @@
-import { countDaysBetween, getWeekday, shiftDate, toInstant } from '@/domain/dates';
+import {
+  countDaysBetween,
+  getWeekday,
+  MINUTE_MS,
+  shiftDate,
+  toInstant,
+  type Interval,
+} from '@/domain/dates';
 import type { Workout } from '@/domain/health/workouts';
 import type { WorkoutType } from '@/domain/health/workoutTypes';
 import { roundDecimal } from '@/domain/numbers';
-import { MINUTE_MS, type Interval } from '@/domain/sleep';
 
 import { createRandom, type Random } from '../scenarios/seeding';
 

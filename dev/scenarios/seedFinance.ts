@@ -14,19 +14,19 @@ import {
   MONTH_TO_DATE,
   MONTHLY_PAYMENTS,
   PURCHASES,
-  type Sample,
-} from './financeSamples';
+  type DemoPayment,
+} from './demoPayments';
 import { insertRows, type SeedContext } from './seeding';
 
 const PURCHASE_TIMES = ['08:10', '10:45', '12:30'];
 const LATEST_PURCHASE_TIME = '13:15';
 
-function createPayment(sample: Sample, language: Language): Payment {
+function createPayment(demoPayment: DemoPayment, language: Language): Payment {
   return {
-    amountCents: sample.amountCents,
-    kind: sample.category === 'salary' ? 'income' : 'expense',
-    categoryId: getBuiltInCategoryId(sample.category),
-    note: sample[language],
+    amountCents: demoPayment.amountCents,
+    kind: demoPayment.category === 'salary' ? 'income' : 'expense',
+    categoryId: getBuiltInCategoryId(demoPayment.category),
+    note: demoPayment[language],
   };
 }
 
@@ -57,7 +57,7 @@ function scaleToTotal(purchases: Transaction[], totalCents: number): void {
 }
 
 function seedPurchases({ store, language, today, dates, random }: SeedContext): void {
-  const payments = PURCHASES.map((sample) => createPayment(sample, language));
+  const payments = PURCHASES.map((demoPayment) => createPayment(demoPayment, language));
   const pastDates = dates.slice(0, -1);
   const purchases = pastDates.flatMap((date) =>
     PURCHASE_TIMES.map((time) => {
@@ -77,10 +77,10 @@ function seedPurchases({ store, language, today, dates, random }: SeedContext): 
     );
   }
 
-  const latestPurchases = LATEST_PURCHASES.map((sample, index) =>
+  const latestPurchases = LATEST_PURCHASES.map((demoPayment, index) =>
     createPurchase(
       store,
-      createPayment(sample, language),
+      createPayment(demoPayment, language),
       shiftDate(today, -index),
       LATEST_PURCHASE_TIME,
     ),
@@ -90,10 +90,10 @@ function seedPurchases({ store, language, today, dates, random }: SeedContext): 
 
 function seedRecurringEntries({ store, language, today, dates }: SeedContext): void {
   const firstMonth = getMonth(dates[0] ?? today);
-  for (const sample of MONTHLY_PAYMENTS) {
-    const startDate = `${firstMonth}-${sample.dayOfMonth}`;
+  for (const demoPayment of MONTHLY_PAYMENTS) {
+    const startDate = `${firstMonth}-${demoPayment.dayOfMonth}`;
     const entry = {
-      ...createPayment(sample, language),
+      ...createPayment(demoPayment, language),
       id: store.createId(),
       updatedAt: toInstant(startDate),
       interval: 'monthly' as const,

@@ -1,5 +1,4 @@
-import { getWeekday, toInstant } from '@/domain/dates';
-import { MINUTE_MS } from '@/domain/sleep';
+import { getWeekday, MINUTE_MS, toInstant } from '@/domain/dates';
 import { manualHealthSamples } from '@/storage/schema';
 
 import { insertRows, type SeedContext } from './seeding';

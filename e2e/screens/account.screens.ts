@@ -95,12 +95,12 @@ defineScreens('account status', async ({ app, t, captureScreen }) => {
   await app.openScenario({ scenario: 'demo', path: '/account' });
   await captureScreen('account-signed-out');
 
-  const heldPush = new Promise<Route>(
+  const pendingPush = new Promise<Route>(
     (resolve) => void app.page.route(PUSH_URL, resolve, { times: 1 }),
   );
   await app.page.route(PUSH_URL, (route) => route.continue(), { times: 1 });
   await signIn(app, account, t);
-  const secondPush = await heldPush;
+  const secondPush = await pendingPush;
   await captureScreen('account-settings-choice', { isFullLength: true });
   await secondPush.continue();
   await app.pressControl(t('account.settingsChoice.keepPhone'));

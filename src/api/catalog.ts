@@ -6,7 +6,7 @@ import type { components } from './schema.generated';
 type CatalogFood = components['schemas']['CatalogFood'];
 
 /** A Wi-Fi sign-in page or a proxy can answer 200 with something else. */
-const RESPONSE_SCHEMA: ObjectSchema<CatalogFood> = object({
+const responseSchema: ObjectSchema<CatalogFood> = object({
   barcode: string().required(),
   name: string().required(),
   brand: string().nullable().defined(),
@@ -22,7 +22,7 @@ export async function fetchCatalogFood(
 ): Promise<CatalogFood | null> {
   try {
     const { data } = await client.get<unknown>(`/foods/barcode/${barcode}`, { signal });
-    return RESPONSE_SCHEMA.validateSync(data);
+    return responseSchema.validateSync(data);
   } catch (error) {
     if (getResponseStatus(error) === 404) return null;
     throw error;

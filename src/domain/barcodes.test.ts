@@ -1,4 +1,4 @@
-import { BARCODE_SCHEMA, normalizeBarcode } from './barcodes';
+import { barcodeSchema, normalizeBarcode } from './barcodes';
 import { findFieldMessages } from './validation';
 
 it.each([
@@ -18,11 +18,11 @@ it.each(['', '1234567', '123456789', '12345678901234', '4001234a67890', '../heal
 );
 
 it.each([' 7 37628 06450 2 ', '7-37628-06450-2'])('accepts %p as a typed number', (barcode) => {
-  expect(BARCODE_SCHEMA.validateSync({ barcode })).toEqual({ barcode: '0737628064502' });
+  expect(barcodeSchema.validateSync({ barcode })).toEqual({ barcode: '0737628064502' });
 });
 
 it.each(['', '400123'])('asks for all digits of the typed number %p', (barcode) => {
-  expect(findFieldMessages(BARCODE_SCHEMA, { barcode })).toEqual({
+  expect(findFieldMessages(barcodeSchema, { barcode })).toEqual({
     barcode: { key: 'scanner.invalidNumber' },
   });
 });

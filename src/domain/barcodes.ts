@@ -13,7 +13,7 @@ export function normalizeBarcode(text: string): string | null {
 }
 
 /** Accepts the number as it is printed, in groups, and gives the normalised barcode. */
-export const BARCODE_SCHEMA: ObjectSchema<{ barcode: string }> = object({
+export const barcodeSchema: ObjectSchema<{ barcode: string }> = object({
   barcode: string()
     .transform((text: string) => normalizeBarcode(text.replace(/[\s-]/g, '')))
     .required(createMessage('scanner.invalidNumber')),

@@ -1,7 +1,7 @@
 import {
   calculateBudgetPercent,
   calculateDailyAllowanceCents,
-  calculateElapsedShare,
+  calculateElapsedMonthShare,
   getBudgetLevel,
   selectEffectiveBudgets,
 } from './budgets';
@@ -63,9 +63,9 @@ describe('calculateDailyAllowanceCents', () => {
   });
 });
 
-describe('calculateElapsedShare', () => {
+describe('calculateElapsedMonthShare', () => {
   it('counts today as elapsed', () => {
-    expect(calculateElapsedShare('2027-02-14')).toBe(0.5);
+    expect(calculateElapsedMonthShare('2027-02-14')).toBe(0.5);
   });
 });
 

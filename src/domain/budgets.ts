@@ -59,7 +59,7 @@ export function selectEffectiveBudgets(budgets: readonly Budget[], month: string
 }
 
 /** The share of the month that has elapsed by the end of `today`, 0 to 1. */
-export function calculateElapsedShare(today: string): number {
+export function calculateElapsedMonthShare(today: string): number {
   const { startDate, endDate } = getMonthRange(getMonth(today));
   return (countDaysBetween(startDate, today) + 1) / (countDaysBetween(startDate, endDate) + 1);
 }

@@ -11,6 +11,14 @@ import { parseISO } from 'date-fns/parseISO';
 // A date is `YYYY-MM-DD`, a month `YYYY-MM`, a time of day `HH:mm`, an instant epoch milliseconds.
 // The strings sort chronologically.
 
+export const MINUTE_MS = 60_000;
+
+/** Two instants; `end` is exclusive. */
+export interface Interval {
+  start: number;
+  end: number;
+}
+
 /** Both ends are inclusive. */
 export interface DateRange {
   startDate: string;

@@ -1,4 +1,4 @@
-import { createEntries, createGoal } from '../../__tests__/support/goalFixtures';
+import { createEntries, createGoal } from '../../__tests__/support/goals';
 import { calculateLineValue, createGoalChartData } from './goalChart';
 import { applyGoalEntries } from './goalEntries';
 

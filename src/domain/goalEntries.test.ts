@@ -1,4 +1,4 @@
-import { createEntries, WEIGHT_GOAL } from '../../__tests__/support/goalFixtures';
+import { createEntries, WEIGHT_GOAL } from '../../__tests__/support/goals';
 import {
   applyGoalEntries,
   calculateCurrentValue,

@@ -1,4 +1,4 @@
-import { SAVINGS_GOAL, WEIGHT_GOAL } from '../../__tests__/support/goalFixtures';
+import { SAVINGS_GOAL, WEIGHT_GOAL } from '../../__tests__/support/goals';
 import {
   createGoalEntrySchema,
   createGoalSchema,

@@ -54,13 +54,13 @@ export function getNotePreview(note: NoteText, query = ''): { heading: string; e
   };
 }
 
-function getPeriod(date: string, today: string): string {
+function getNotePeriod(date: string, today: string): string {
   if (date >= today) return 'today';
   return countDaysBetween(date, today) <= RECENT_DAY_COUNT ? 'recent' : getMonth(date);
 }
 
 /** Groups by the time of the last edit, in the order of `notes`. */
 export function groupNotesByPeriod(notes: Note[], today: string): NoteGroup[] {
-  const groups = groupItems(notes, (note) => getPeriod(toLocalDate(note.updatedAt), today));
+  const groups = groupItems(notes, (note) => getNotePeriod(toLocalDate(note.updatedAt), today));
   return [...groups].map(([period, groupNotes]) => ({ period, notes: groupNotes }));
 }

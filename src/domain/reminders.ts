@@ -1,4 +1,4 @@
-import { listDates, shiftDate, toInstant } from './dates';
+import { listDates, MINUTE_MS, shiftDate, toInstant } from './dates';
 import type { HabitStatus } from './habits';
 import { isHabitDue } from './habitSchedules';
 import { hasStartTime, type PlanItem, type TimedPlanItem } from './plan';
@@ -35,7 +35,6 @@ export const PLAN_LEAD_OPTIONS_MIN = [0, 5, 15, 30, 60];
 const HABIT_REMINDER_DAY_COUNT = 14;
 /** iOS keeps at most 64 pending notifications. */
 const MAX_PENDING_COUNT = 60;
-const MINUTE_MS = 60_000;
 
 export function listPlanReminders(openItems: readonly PlanItem[], leadMin: number): Reminder[] {
   return openItems.filter(hasStartTime).map((item) => ({

@@ -1,13 +1,6 @@
-import { toLocalDate } from './dates';
+import { MINUTE_MS, toLocalDate, type Interval } from './dates';
 
-export const MINUTE_MS = 60_000;
 const MAX_GAP_MS = 90 * MINUTE_MS;
-
-/** Two instants; `end` is exclusive. */
-export interface Interval {
-  start: number;
-  end: number;
-}
 
 /** A night or a nap, from falling asleep to waking. */
 export interface SleepPeriod extends Interval {

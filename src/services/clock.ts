@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@/domain/dates';
 import type { Unsubscribe } from '@/domain/emitter';
 
 export interface Clock {
@@ -6,8 +7,6 @@ export interface Clock {
   /** Calls `listener` at the start of every minute. */
   subscribe: (listener: () => void) => Unsubscribe;
 }
-
-const MINUTE_MS = 60_000;
 
 export function createClock(getTime: () => number): Clock {
   return {

@@ -1,7 +1,7 @@
+import type { Interval } from '@/domain/dates';
 import type { BodyValueType, DailyTotalType, HealthType } from '@/domain/health/samples';
 import type { HealthAvailability } from '@/domain/health/status';
 import type { Workout } from '@/domain/health/workouts';
-import type { Interval } from '@/domain/sleep';
 
 export type HealthPlatform = 'appleHealth' | 'healthConnect';
 

@@ -19,3 +19,8 @@ export const SYNCED_TABLES = [
 ] as const;
 
 export type SyncedTable = (typeof SYNCED_TABLES)[number];
+
+/** Every phone fills these during onboarding, so a sign-in cannot simply merge them. */
+export const SETTINGS_TABLES: readonly SyncedTable[] = [schema.profiles, schema.dailyTargets];
+
+export const ENTRY_TABLES = SYNCED_TABLES.filter((table) => !SETTINGS_TABLES.includes(table));

@@ -2,9 +2,9 @@ import { subscribeSyncEvents } from '@/api/syncEvents';
 import type { Unsubscribe } from '@/domain/emitter';
 import { getRetryDelayMs } from '@/domain/sync';
 
-import { loadToken } from './connection';
 import type { SyncDependencies } from './dependencies';
 import type { SyncRunner } from './runner';
+import { loadToken } from './token';
 
 /** Keeps a WebSocket open while the app is online and in the foreground. */
 export function startLiveUpdates(

@@ -4,12 +4,12 @@ import { toLocalDate } from '@/domain/dates';
 import { materializeRecurringEntries } from '@/storage/finance/recurringEntries';
 import type { Store } from '@/storage/store';
 import { applyServerChanges } from '@/storage/sync/serverChanges';
-import { advanceSettingsMerge, withholdSettingsChanges } from '@/storage/sync/settingsMerge';
+import { advanceSettingsMerge, deferSettingsChanges } from '@/storage/sync/settingsMerge';
 import { syncCursor } from '@/storage/sync/syncState';
 
 function storePage(store: Store, { changes, cursor, hasMore }: PullPage): void {
   store.runTransaction(() => {
-    applyServerChanges(store, withholdSettingsChanges(store, changes));
+    applyServerChanges(store, deferSettingsChanges(store, changes));
     advanceSettingsMerge(store, !hasMore);
     syncCursor.setValue(store, cursor);
   });

@@ -3,9 +3,9 @@ import { sendChanges, type Change } from '@/api/sync';
 import { takeItemsWithinBytes } from '@/domain/sync';
 import { recurringEntries } from '@/storage/schema';
 import type { Store } from '@/storage/store';
-import { applyPushResults, countQueuedChanges, listWaitingChanges } from '@/storage/sync/queue';
+import { applyPushResults, countQueuedChanges, listPendingChanges } from '@/storage/sync/queue';
 import { isSettingsMergePending } from '@/storage/sync/settingsMerge';
-import { ENTRY_TABLES, SETTINGS_TABLES } from '@/storage/sync/tables';
+import { ENTRY_TABLES, SETTINGS_TABLES } from '@/storage/syncedTables';
 
 const MAX_BATCH_ROW_COUNT = 500;
 /** An eighth of the server's limit, so that a batch fits the timeout on a slow connection. */
@@ -20,7 +20,7 @@ const ORDERED_ENTRY_TABLES = [
 function readBatch(store: Store): Change[] {
   const settingsTables = isSettingsMergePending(store) ? [] : SETTINGS_TABLES;
   const tables = [...settingsTables, ...ORDERED_ENTRY_TABLES];
-  const changes = listWaitingChanges(store, tables, MAX_BATCH_ROW_COUNT);
+  const changes = listPendingChanges(store, tables, MAX_BATCH_ROW_COUNT);
   return takeItemsWithinBytes(changes, MAX_BATCH_BYTE_COUNT);
 }
 
@@ -30,7 +30,7 @@ export async function pushChanges(
   client: ApiClient,
   onProgress: (rowCount: number, fraction: number) => void,
 ): Promise<void> {
-  const totalCount = countQueuedChanges(store).waitingCount;
+  const totalCount = countQueuedChanges(store).pendingCount;
   let rowCount = 0;
   for (let batch = readBatch(store); batch.length > 0; batch = readBatch(store)) {
     if (totalCount > MAX_BATCH_ROW_COUNT) onProgress(rowCount, Math.min(rowCount / totalCount, 1));

@@ -8,10 +8,11 @@ import {
   syncCursor,
 } from '@/storage/sync/syncState';
 
-import { createClient, loadToken, refreshTokenIfDue } from './connection';
+import { createSyncApiClient } from './apiClient';
 import type { SyncDependencies } from './dependencies';
 import { pullChanges } from './pull';
 import { pushChanges } from './push';
+import { loadToken, refreshTokenIfDue } from './token';
 
 export interface SyncProgress {
   direction: 'pull' | 'push';
@@ -63,7 +64,10 @@ export function createSyncRunner(dependencies: SyncDependencies): SyncRunner {
   }
 
   async function exchangeChanges(signal: AbortSignal): Promise<void> {
-    const client = createClient(dependencies, { token: await loadToken(dependencies), signal });
+    const client = createSyncApiClient(dependencies, {
+      token: await loadToken(dependencies),
+      signal,
+    });
     await refreshTokenIfDue(dependencies, client);
     const startCursor = syncCursor.getValue(store);
     await pullChanges(store, client, (rowCount, cursor) => {

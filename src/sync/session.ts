@@ -11,9 +11,10 @@ import {
   syncCursor,
 } from '@/storage/sync/syncState';
 
-import { createClient, loadToken, removeToken, saveToken } from './connection';
+import { createSyncApiClient } from './apiClient';
 import type { SyncDependencies } from './dependencies';
 import type { SyncRunner } from './runner';
+import { loadToken, removeToken, saveToken } from './token';
 
 export interface SyncClient extends SyncDependencies {
   runner: SyncRunner;
@@ -46,7 +47,7 @@ export async function startSession(
 
 /** Does not wait for the server. If the request fails, the discarded token expires by itself. */
 export function revokeToken(dependencies: SyncDependencies, token: string): void {
-  revokeSession(createClient(dependencies, { token })).catch(() => undefined);
+  revokeSession(createSyncApiClient(dependencies, { token })).catch(() => undefined);
 }
 
 /** Keeps the phone's data and queue, and works offline. */
@@ -61,7 +62,7 @@ export async function signOut(sync: SyncClient): Promise<void> {
 /** Keeps the phone's data, which then belongs to no account. */
 export async function deleteLinkedAccount(sync: SyncClient): Promise<void> {
   try {
-    await deleteAccount(createClient(sync, { token: await loadToken(sync) }));
+    await deleteAccount(createSyncApiClient(sync, { token: await loadToken(sync) }));
   } catch (error) {
     if (classifyFailure(error) === 'unauthorized') setSessionStatus(sync.store, 'expired');
     throw error;

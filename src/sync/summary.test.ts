@@ -1,10 +1,10 @@
-import { getSyncState, type SyncFacts, type SyncState } from './summary';
+import { getSyncState, type SyncStateInput, type SyncState } from './summary';
 
-const SYNCED: SyncFacts = {
+const SYNCED: SyncStateInput = {
   isSyncing: false,
   progress: null,
   failure: null,
-  waitingCount: 0,
+  pendingCount: 0,
   rejectedCount: 0,
   isSessionExpired: false,
   hasSettingsConflict: false,
@@ -12,12 +12,12 @@ const SYNCED: SyncFacts = {
   lastSyncedAt: 1,
 };
 
-it.each<[Partial<SyncFacts>, SyncState]>([
+it.each<[Partial<SyncStateInput>, SyncState]>([
   [{}, 'synced'],
   [{ isSyncing: true }, 'synced'],
   [{ lastSyncedAt: null }, 'syncing'],
-  [{ waitingCount: 1 }, 'waiting'],
-  [{ waitingCount: 1, isSyncing: true }, 'syncing'],
+  [{ pendingCount: 1 }, 'waiting'],
+  [{ pendingCount: 1, isSyncing: true }, 'syncing'],
   [{ rejectedCount: 1 }, 'rejected'],
   [{ failure: 'serverError' }, 'failed'],
   [{ failure: 'serverError', isSyncing: true }, 'syncing'],
@@ -25,6 +25,6 @@ it.each<[Partial<SyncFacts>, SyncState]>([
   [{ isOnline: false, hasSettingsConflict: true }, 'settingsDiffer'],
   [{ failure: 'upgradeRequired' }, 'upgradeRequired'],
   [{ isOnline: false, isSessionExpired: true }, 'expired'],
-])('summarises %j as %s', (facts, expected) => {
-  expect(getSyncState({ ...SYNCED, ...facts })).toBe(expected);
+])('summarises %j as %s', (input, expected) => {
+  expect(getSyncState({ ...SYNCED, ...input })).toBe(expected);
 });

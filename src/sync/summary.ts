@@ -13,7 +13,7 @@ export type SyncState =
   | 'waiting'
   | 'synced';
 
-export interface SyncFacts extends Omit<SyncStatus, 'failureCount'>, QueueCounts {
+export interface SyncStateInput extends Omit<SyncStatus, 'failureCount'>, QueueCounts {
   isSessionExpired: boolean;
   hasSettingsConflict: boolean;
   isOnline: boolean;
@@ -21,15 +21,15 @@ export interface SyncFacts extends Omit<SyncStatus, 'failureCount'>, QueueCounts
 }
 
 /** The one state to show, starting with those that only the user can resolve. */
-export function getSyncState(facts: SyncFacts): SyncState {
-  if (facts.isSessionExpired) return 'expired';
-  if (facts.failure === 'upgradeRequired') return 'upgradeRequired';
-  if (facts.hasSettingsConflict) return 'settingsDiffer';
-  if (!facts.isOnline) return 'offline';
-  if (facts.progress) return 'syncing';
-  if (facts.failure) return facts.isSyncing ? 'syncing' : 'failed';
-  if (facts.rejectedCount > 0) return 'rejected';
-  if (facts.waitingCount > 0) return facts.isSyncing ? 'syncing' : 'waiting';
+export function getSyncState(input: SyncStateInput): SyncState {
+  if (input.isSessionExpired) return 'expired';
+  if (input.failure === 'upgradeRequired') return 'upgradeRequired';
+  if (input.hasSettingsConflict) return 'settingsDiffer';
+  if (!input.isOnline) return 'offline';
+  if (input.progress) return 'syncing';
+  if (input.failure) return input.isSyncing ? 'syncing' : 'failed';
+  if (input.rejectedCount > 0) return 'rejected';
+  if (input.pendingCount > 0) return input.isSyncing ? 'syncing' : 'waiting';
   // A routine check for changes is too short to show.
-  return facts.lastSyncedAt === null ? 'syncing' : 'synced';
+  return input.lastSyncedAt === null ? 'syncing' : 'synced';
 }

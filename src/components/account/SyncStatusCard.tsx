@@ -40,7 +40,7 @@ function ProgressDetails({ direction, rowCount, fraction }: SyncProgress): React
 export function SyncStatusCard({ email }: { email: string }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber, formatRelativeDate, formatTime } = useFormatter();
-  const { state, isSyncing, progress, lastSyncedAt, waitingCount, rejectedCount } =
+  const { state, isSyncing, progress, lastSyncedAt, pendingCount, rejectedCount } =
     useSyncSummary();
   const syncNow = useSyncNow();
   const lastBackup =
@@ -68,7 +68,7 @@ export function SyncStatusCard({ email }: { email: string }): ReactElement {
       <StatisticRow
         statistics={[
           { label: t('account.status.lastBackup'), value: lastBackup },
-          { label: t('account.status.waiting'), value: formatNumber(waitingCount) },
+          { label: t('account.status.waiting'), value: formatNumber(pendingCount) },
           { label: t('account.status.rejected'), value: formatNumber(rejectedCount) },
         ]}
       />

@@ -6,8 +6,8 @@ import { useQueueCounts } from '@/hooks/account/useSync';
 
 export function UnpushedChangesNotice(): ReactElement | null {
   const { t } = useTranslation();
-  const { waitingCount, rejectedCount } = useQueueCounts();
-  const count = waitingCount + rejectedCount;
+  const { pendingCount, rejectedCount } = useQueueCounts();
+  const count = pendingCount + rejectedCount;
   if (count === 0) return null;
   return <Notice tone="warning" message={t('account.status.notBackedUp', { count })} />;
 }

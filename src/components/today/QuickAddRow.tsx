@@ -11,12 +11,12 @@ import { useProfile } from '@/hooks/settings/useProfile';
 
 export function QuickAddRow({ date }: { date: string }): ReactElement {
   const { t } = useTranslation();
-  const [glassMl] = QUICK_WATER_AMOUNTS_ML[useProfile().unitVolume];
+  const [smallestAmountMl] = QUICK_WATER_AMOUNTS_ML[useProfile().unitVolume];
   return (
     <View className="flex-row flex-wrap gap-2">
       <QuickWaterButton
         date={date}
-        amountMl={glassMl}
+        amountMl={smallestAmountMl}
         icon="water"
         shape="capsule"
         className="grow"

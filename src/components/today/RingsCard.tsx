@@ -2,11 +2,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { StepsRing } from '@/components/health/StepsRing';
 import { CalorieRing } from '@/components/nutrition/overview/CalorieRing';
 import { Card } from '@/components/ui/Card';
 
 import { ProteinRing } from './ProteinRing';
+import { StepsRing } from './StepsRing';
 import { WaterRing } from './WaterRing';
 
 export function RingsCard({ date }: { date: string }): ReactElement {

@@ -1,7 +1,7 @@
 import type { Language } from '@/domain/profile';
 import { createI18n } from '@/locales/i18n';
 
-import { createGoal, WEIGHT_GOAL } from '../../../__tests__/support/goalFixtures';
+import { createGoal, WEIGHT_GOAL } from '../../../__tests__/support/goals';
 import { createDateFormatter } from './dates';
 import { createGoalFormatter } from './goals';
 import { createNumberFormatter } from './numbers';

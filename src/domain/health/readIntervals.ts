@@ -1,5 +1,4 @@
-import { shiftDate, toInstant, toLocalDate } from '@/domain/dates';
-import type { Interval } from '@/domain/sleep';
+import { shiftDate, toInstant, toLocalDate, type Interval } from '@/domain/dates';
 
 const RECENT_DAY_COUNT = 30;
 const HISTORY_DAY_COUNT = 366;

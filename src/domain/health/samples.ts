@@ -1,6 +1,6 @@
 import { groupItems } from '@/domain/collections';
+import type { Interval } from '@/domain/dates';
 import { sumValues } from '@/domain/numbers';
-import type { Interval } from '@/domain/sleep';
 
 import type { WorkoutType } from './workoutTypes';
 

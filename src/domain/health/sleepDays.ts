@@ -1,6 +1,5 @@
 import { groupItems } from '@/domain/collections';
-import { toLocalDate, toLocalTime } from '@/domain/dates';
-import type { Interval } from '@/domain/sleep';
+import { toLocalDate, toLocalTime, type Interval } from '@/domain/dates';
 
 import { sumSamples, type SampleFields } from './samples';
 

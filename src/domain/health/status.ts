@@ -14,7 +14,7 @@ export type HealthStatus =
   | 'partial'
   | 'connected';
 
-export interface HealthFacts {
+export interface HealthStatusInput {
   availability: HealthAvailability;
   /** Null while the user has not connected. */
   grantedTypes: readonly HealthType[] | null;
@@ -23,12 +23,12 @@ export interface HealthFacts {
   hasCachedSamples: boolean;
 }
 
-export function getHealthStatus(facts: HealthFacts): HealthStatus {
-  if (facts.availability !== 'available') return facts.availability;
-  if (facts.grantedTypes === null) return 'disconnected';
-  if (facts.grantedTypes.length === 0) return 'denied';
-  if (facts.hasReadFailed) return 'failed';
-  if (!facts.hasCompletedRead) return 'loading';
-  if (!facts.hasCachedSamples) return 'empty';
-  return facts.grantedTypes.length < HEALTH_TYPES.length ? 'partial' : 'connected';
+export function getHealthStatus(input: HealthStatusInput): HealthStatus {
+  if (input.availability !== 'available') return input.availability;
+  if (input.grantedTypes === null) return 'disconnected';
+  if (input.grantedTypes.length === 0) return 'denied';
+  if (input.hasReadFailed) return 'failed';
+  if (!input.hasCompletedRead) return 'loading';
+  if (!input.hasCachedSamples) return 'empty';
+  return input.grantedTypes.length < HEALTH_TYPES.length ? 'partial' : 'connected';
 }

@@ -5,7 +5,7 @@ import {
   FOOD,
   getEntryId,
   WATER,
-} from '../../../__tests__/watch/support';
+} from '../../../__tests__/support/watch';
 import watchMessage from '../../../targets/watch-tests/Fixtures/watch-message.json';
 import { parseWatchMessage } from './parseWatchMessage';
 

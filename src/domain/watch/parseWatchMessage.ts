@@ -14,7 +14,7 @@ const TIME_OF_DAY = /^([01]\d|2[0-3]):[0-5]\d$/;
 
 const idSchema = string().required().uuid().lowercase();
 
-const CONTENT_SCHEMAS = [
+const contentSchemas = [
   object({
     kind: string().required().oneOf(['water']),
     amountMl: number().required().integer().positive().max(MAX_WATER_ENTRY_ML),
@@ -44,7 +44,7 @@ const entrySchema = object({
   createdAt: number().required().integer().min(0),
   content: object()
     .required()
-    .test((content) => CONTENT_SCHEMAS.some((schema) => schema.isValidSync(content, STRICT))),
+    .test((content) => contentSchemas.some((schema) => schema.isValidSync(content, STRICT))),
 });
 
 /** An id is all that an entry needs to get a receipt. */

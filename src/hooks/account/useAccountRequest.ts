@@ -5,7 +5,7 @@ import type { ApiClient } from '@/api/client';
 import { classifyFailure, getRetryAfterMinutes, type RequestFailure } from '@/api/failures';
 import { useSyncClient } from '@/context/sync';
 import { useFormatter } from '@/hooks/useFormatter';
-import { createClient } from '@/sync/connection';
+import { createSyncApiClient } from '@/sync/apiClient';
 
 type Request = (client: ApiClient) => Promise<void>;
 
@@ -22,7 +22,7 @@ export function useAccountRequest(): AccountRequest {
   const { formatDuration } = useFormatter();
   const sync = useSyncClient();
   const { mutateAsync, isPending, error, reset } = useMutation({
-    mutationFn: (request: Request) => request(createClient(sync)),
+    mutationFn: (request: Request) => request(createSyncApiClient(sync)),
     onError: (cause) => {
       if (classifyFailure(cause) === 'unexpected') sync.crashReporter.reportError(cause);
     },

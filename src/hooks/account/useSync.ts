@@ -13,9 +13,8 @@ import {
   type SettingsSource,
 } from '@/storage/sync/settingsMerge';
 import { lastSyncedAt } from '@/storage/sync/syncState';
-import { SETTINGS_TABLES } from '@/storage/sync/tables';
-import { SYNCED_TABLES } from '@/storage/syncedTables';
-import { getSyncState, type SyncFacts, type SyncState } from '@/sync/summary';
+import { SETTINGS_TABLES, SYNCED_TABLES } from '@/storage/syncedTables';
+import { getSyncState, type SyncStateInput, type SyncState } from '@/sync/summary';
 
 import { useAccount } from './useAccount';
 
@@ -40,9 +39,9 @@ export function useSettingsConflict(): SettingsComparison | null {
   );
 }
 
-export function useSyncSummary(): SyncFacts & { state: SyncState } {
+export function useSyncSummary(): SyncStateInput & { state: SyncState } {
   const { runner, networkStatus } = useSyncClient();
-  const facts: SyncFacts = {
+  const input: SyncStateInput = {
     ...useSyncExternalStore(runner.subscribe, runner.getStatus),
     ...useQueueCounts(),
     isSessionExpired: useAccount()?.sessionStatus === 'expired',
@@ -50,7 +49,7 @@ export function useSyncSummary(): SyncFacts & { state: SyncState } {
     isOnline: useSyncExternalStore(networkStatus.subscribe, networkStatus.isOnline),
     lastSyncedAt: useDeviceValue(lastSyncedAt),
   };
-  return { ...facts, state: getSyncState(facts) };
+  return { ...input, state: getSyncState(input) };
 }
 
 /** Also sends the rejected rows again. */

@@ -25,8 +25,8 @@ export function useBudgetUsage(month: string): BudgetUsage[] {
 }
 
 interface BudgetActions {
-  setBudget: (input: BudgetInput, month: string) => boolean;
-  removeBudget: (budget: Budget) => boolean;
+  saveBudget: (input: BudgetInput, month: string) => boolean;
+  deleteBudget: (budget: Budget) => boolean;
 }
 
 export function useBudgetActions(): BudgetActions {
@@ -34,8 +34,8 @@ export function useBudgetActions(): BudgetActions {
   const writeStore = useStoreWrite();
   const showToast = useShowToast();
   return {
-    setBudget: (input, month) => writeStore((store) => saveBudget(store, input, month)),
-    removeBudget: ({ categoryId, month, limitCents }) =>
+    saveBudget: (input, month) => writeStore((store) => saveBudget(store, input, month)),
+    deleteBudget: ({ categoryId, month, limitCents }) =>
       writeStore(
         (store) => deleteBudget(store, { categoryId, month }),
         () =>

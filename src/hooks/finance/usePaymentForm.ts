@@ -1,6 +1,6 @@
 import { useCurrentSheet } from '@/context/sheets';
 import { convertToCents } from '@/domain/money';
-import { createPaymentSchema, type PaymentValues } from '@/domain/paymentSchema';
+import { createPaymentSchema, type PaymentValues } from '@/domain/paymentForms';
 import type { Payment, TransactionInput, TransactionKind } from '@/domain/transactions';
 import { useProfile } from '@/hooks/settings/useProfile';
 import { useFormatter } from '@/hooks/useFormatter';

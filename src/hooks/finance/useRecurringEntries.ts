@@ -23,9 +23,9 @@ export function useRecurringEntries(): RecurringEntry[] {
 }
 
 interface RecurringEntryActions {
-  createEntry: (input: RecurringEntryInput) => boolean;
+  addEntry: (input: RecurringEntryInput) => boolean;
   repeatTransaction: (transactionId: string, input: RecurringEntryInput) => boolean;
-  editEntry: (id: string, input: RecurringEntryInput) => boolean;
+  updateEntry: (id: string, input: RecurringEntryInput) => boolean;
   pauseEntry: (id: string) => boolean;
   resumeEntry: (id: string) => boolean;
   deleteEntry: (id: string) => boolean;
@@ -44,14 +44,15 @@ export function useRecurringEntryActions(): RecurringEntryActions {
   }
 
   return {
-    createEntry: (input) =>
+    addEntry: (input) =>
       writeStore((store) => addRecurringEntry(store, input, today), confirmEntry),
     repeatTransaction: (transactionId, input) =>
       writeStore(
         (store) => makeTransactionRecurring(store, transactionId, input, today),
         confirmEntry,
       ),
-    editEntry: (id, input) => writeStore((store) => updateRecurringEntry(store, id, input, today)),
+    updateEntry: (id, input) =>
+      writeStore((store) => updateRecurringEntry(store, id, input, today)),
     pauseEntry: (id) => writeStore((store) => pauseRecurringEntry(store, id, today)),
     resumeEntry: (id) => writeStore((store) => resumeRecurringEntry(store, id, today)),
     deleteEntry: (id) => writeStore((store) => deleteRecurringEntry(store, id, today)),

@@ -23,7 +23,7 @@ export function useTransactions(range: DateRange, maxCount?: number): Transactio
 
 interface TransactionActions {
   logTransaction: (input: TransactionInput) => boolean;
-  editTransaction: (id: string, input: TransactionInput) => boolean;
+  updateTransaction: (id: string, input: TransactionInput) => boolean;
   deleteTransaction: (transaction: Transaction) => boolean;
 }
 
@@ -42,7 +42,7 @@ export function useTransactionActions(): TransactionActions {
   return {
     logTransaction: (input) =>
       writeStore((store) => addTransaction(store, input), confirmTransaction),
-    editTransaction: (id, input) => writeStore((store) => updateTransaction(store, id, input)),
+    updateTransaction: (id, input) => writeStore((store) => updateTransaction(store, id, input)),
     deleteTransaction: (transaction) =>
       deleteWithUndo(
         transaction,

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useConnectionValue } from '@/context/health';
 import { useServices } from '@/context/services';
 import type { HealthType } from '@/domain/health/samples';
-import { getHealthStatus, type HealthFacts, type HealthStatus } from '@/domain/health/status';
+import { getHealthStatus, type HealthStatusInput, type HealthStatus } from '@/domain/health/status';
 import { useDeviceValue } from '@/hooks/useStoreQuery';
 import { findLastReadAt, hasCachedSamples } from '@/storage/health/cache';
 import { cachedHealthSamples, healthReads } from '@/storage/health/cacheSchema';
@@ -24,8 +24,8 @@ export function useLastHealthReadAt(): number | null {
   );
 }
 
-function useCacheFacts(): Pick<HealthFacts, 'hasCompletedRead' | 'hasCachedSamples'> {
-  return useHealthQuery(['healthCacheFacts'], [cachedHealthSamples, healthReads], ({ cache }) => ({
+function useCacheStatus(): Pick<HealthStatusInput, 'hasCompletedRead' | 'hasCachedSamples'> {
+  return useHealthQuery(['healthCacheStatus'], [cachedHealthSamples, healthReads], ({ cache }) => ({
     hasCompletedRead: cache !== null && findLastReadAt(cache) !== null,
     hasCachedSamples: cache !== null && hasCachedSamples(cache),
   }));
@@ -34,12 +34,12 @@ function useCacheFacts(): Pick<HealthFacts, 'hasCompletedRead' | 'hasCachedSampl
 /** The granted types, once the platform has delivered anything. Until then their cards stay hidden. */
 export function useShownHealthTypes(): HealthType[] {
   const grantedTypes = useGrantedHealthTypes() ?? [];
-  return useCacheFacts().hasCachedSamples ? grantedTypes : [];
+  return useCacheStatus().hasCachedSamples ? grantedTypes : [];
 }
 
 export function useHealthStatus(): HealthStatus {
   return getHealthStatus({
-    ...useCacheFacts(),
+    ...useCacheStatus(),
     availability: useConnectionValue('availability'),
     grantedTypes: useGrantedHealthTypes(),
     hasReadFailed: useConnectionValue('failureCount') > 0,

@@ -3,8 +3,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { createApiClient } from '@/api/client';
 import { useServices } from '@/context/services';
 import { useStore } from '@/context/store';
-
-import { lookUpBarcode, type LookupResult } from './lookUpBarcode';
+import { lookUpBarcode, type LookupResult } from '@/storage/nutrition/lookUpBarcode';
 
 interface BarcodeLookup {
   /** The barcode that is being looked up. */

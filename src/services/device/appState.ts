@@ -2,16 +2,16 @@ import { AppState, type AppStateStatus } from 'react-native';
 
 import type { AppStateSource, AppStatus } from '@/services/appState';
 
-function mapStatus(status: AppStateStatus): AppStatus {
+function toAppStatus(status: AppStateStatus): AppStatus {
   return status === 'active' || status === 'background' ? status : 'inactive';
 }
 
 export function createDeviceAppState(): AppStateSource {
   return {
-    getStatus: () => mapStatus(AppState.currentState),
+    getStatus: () => toAppStatus(AppState.currentState),
     subscribe: (listener) => {
       const subscription = AppState.addEventListener('change', (status) =>
-        listener(mapStatus(status)),
+        listener(toAppStatus(status)),
       );
       return () => subscription.remove();
     },

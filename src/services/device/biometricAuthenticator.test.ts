@@ -1,6 +1,6 @@
 import { AuthenticationType, SecurityLevel } from 'expo-local-authentication';
 
-import { mapAuthenticationResult, mapUnlockMethod } from './biometricAuthenticator';
+import { toAuthenticationResult, toUnlockMethod } from './biometricAuthenticator';
 
 const { FACIAL_RECOGNITION, FINGERPRINT, IRIS } = AuthenticationType;
 const { NONE, SECRET, BIOMETRIC_WEAK, BIOMETRIC_STRONG } = SecurityLevel;
@@ -15,7 +15,7 @@ it.each([
   ['biometrics', 'android', BIOMETRIC_STRONG, [FINGERPRINT, FACIAL_RECOGNITION]],
   ['biometrics', 'android', BIOMETRIC_STRONG, [IRIS]],
 ] as const)('offers %s on %s at level %i with sensors %j', (expected, platform, level, types) => {
-  expect(mapUnlockMethod(level, [...types], platform)).toBe(expected);
+  expect(toUnlockMethod(level, [...types], platform)).toBe(expected);
 });
 
 it.each([
@@ -26,5 +26,5 @@ it.each([
   [{ success: false, error: 'lockout' }, 'failed'],
   [{ success: false, error: 'unknown' }, 'failed'],
 ] as const)('maps %j to %s', (result, expected) => {
-  expect(mapAuthenticationResult(result)).toBe(expected);
+  expect(toAuthenticationResult(result)).toBe(expected);
 });

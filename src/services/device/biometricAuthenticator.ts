@@ -17,7 +17,7 @@ import type {
 
 const CANCEL_ERRORS: LocalAuthenticationError[] = ['user_cancel', 'system_cancel', 'app_cancel'];
 
-export function mapUnlockMethod(
+export function toUnlockMethod(
   level: SecurityLevel,
   sensorTypes: AuthenticationType[],
   platform: typeof Platform.OS,
@@ -36,7 +36,7 @@ export function mapUnlockMethod(
   }
 }
 
-export function mapAuthenticationResult(result: LocalAuthenticationResult): AuthenticationResult {
+export function toAuthenticationResult(result: LocalAuthenticationResult): AuthenticationResult {
   if (result.success) return 'success';
   return CANCEL_ERRORS.includes(result.error) ? 'cancelled' : 'failed';
 }
@@ -44,12 +44,12 @@ export function mapAuthenticationResult(result: LocalAuthenticationResult): Auth
 export function createDeviceBiometricAuthenticator(): BiometricAuthenticator {
   return {
     getUnlockMethod: async () =>
-      mapUnlockMethod(
+      toUnlockMethod(
         await getEnrolledLevelAsync(),
         await supportedAuthenticationTypesAsync(),
         Platform.OS,
       ),
     authenticateUser: async (prompt) =>
-      mapAuthenticationResult(await authenticateAsync({ ...prompt, disableDeviceFallback: false })),
+      toAuthenticationResult(await authenticateAsync({ ...prompt, disableDeviceFallback: false })),
   };
 }

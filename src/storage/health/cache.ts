@@ -1,7 +1,7 @@
 import { and, eq, gte, inArray, lt, min, sql } from 'drizzle-orm';
 
+import type { Interval } from '@/domain/dates';
 import type { HealthType, SampleFields } from '@/domain/health/samples';
-import type { Interval } from '@/domain/sleep';
 import { definePreparedQuery } from '@/storage/preparedQueries';
 import type { Store } from '@/storage/store';
 

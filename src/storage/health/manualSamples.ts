@@ -1,8 +1,7 @@
 import { eq } from 'drizzle-orm';
 
-import { toInstant } from '@/domain/dates';
+import { MINUTE_MS, toInstant, type Interval } from '@/domain/dates';
 import type { ManualSample, ManualSampleInput } from '@/domain/health/samples';
-import { MINUTE_MS, type Interval } from '@/domain/sleep';
 import { manualHealthSamples } from '@/storage/schema';
 import type { Store } from '@/storage/store';
 

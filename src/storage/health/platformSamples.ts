@@ -1,4 +1,4 @@
-import { shiftDate, toInstant, toLocalDate } from '@/domain/dates';
+import { shiftDate, toInstant, toLocalDate, type Interval } from '@/domain/dates';
 import { extendInterval } from '@/domain/health/readIntervals';
 import type {
   BodyValueType,
@@ -7,7 +7,7 @@ import type {
   SampleFields,
 } from '@/domain/health/samples';
 import { removeDuplicateWorkouts, type Workout } from '@/domain/health/workouts';
-import { listSleepPeriods, type Interval, type SleepPeriod } from '@/domain/sleep';
+import { listSleepPeriods, type SleepPeriod } from '@/domain/sleep';
 import type { BodyReading, DailyTotal, HealthSource } from '@/services/healthSource';
 
 const NO_WORKOUT = { workoutType: null, kcal: null };

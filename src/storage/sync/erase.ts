@@ -4,8 +4,7 @@ import { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { insertBuiltInCategories } from '@/storage/finance/categories';
 import * as schema from '@/storage/schema';
 import type { Store, Table } from '@/storage/store';
-
-import { ENTRY_TABLES } from './tables';
+import { ENTRY_TABLES } from '@/storage/syncedTables';
 
 /** Writes no tombstones, so that no later sync deletes anything on the server. */
 function clearTables(store: Store, tables: readonly Table[]): void {

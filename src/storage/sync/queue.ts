@@ -11,7 +11,7 @@ import { matchIds } from './conditions';
 import { applyServerChanges } from './serverChanges';
 
 export interface QueueCounts {
-  waitingCount: number;
+  pendingCount: number;
   rejectedCount: number;
 }
 
@@ -39,7 +39,7 @@ export function countQueuedChanges(store: Store): QueueCounts {
     .select({ rowCount: count(), rejectedCount: count(syncQueue.rejection) })
     .from(syncQueue)
     .all();
-  return { waitingCount: rowCount - rejectedCount, rejectedCount };
+  return { pendingCount: rowCount - rejectedCount, rejectedCount };
 }
 
 function listTableChanges(store: Store, table: SyncedTable, limit: number): Change[] {
@@ -68,7 +68,7 @@ function listTableChanges(store: Store, table: SyncedTable, limit: number): Chan
 }
 
 /** Up to `limit` changes with their current payloads, in the order of `tables`. */
-export function listWaitingChanges(
+export function listPendingChanges(
   store: Store,
   tables: readonly SyncedTable[],
   limit: number,

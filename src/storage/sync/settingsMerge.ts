@@ -7,8 +7,8 @@ import { defineDeviceValue } from '@/storage/deviceState';
 import { foodEntries, waterEntries } from '@/storage/schema';
 import type { Store } from '@/storage/store';
 
+import { ENTRY_TABLES, SETTINGS_TABLES } from '@/storage/syncedTables';
 import { adoptAccountSettings, compareSettings, keepPhoneSettings } from './settingsRows';
-import { ENTRY_TABLES, SETTINGS_TABLES } from './tables';
 
 // A new phone's default settings are newer than the account's, and would win an ordinary merge.
 // So from a sign-in until one side is chosen, settings are neither pushed nor applied.
@@ -75,7 +75,7 @@ export function isSettingsMergePending(store: Store): boolean {
 }
 
 /** Sets the settings among `changes` aside during a merge, and returns the changes to apply. */
-export function withholdSettingsChanges(store: Store, changes: Change[]): Change[] {
+export function deferSettingsChanges(store: Store, changes: Change[]): Change[] {
   const merge = pendingMerge.getValue(store);
   if (!merge) return changes;
   const settingsChanges = changes.filter(({ table }) => SETTINGS_TABLE_NAMES.includes(table));

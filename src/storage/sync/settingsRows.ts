@@ -14,8 +14,8 @@ import { findProfile, saveProfile } from '@/storage/settings/profile';
 import { listTargetHistory, saveTargets } from '@/storage/settings/targets';
 import type { Store } from '@/storage/store';
 
+import { SETTINGS_TABLES } from '@/storage/syncedTables';
 import { applyServerChanges } from './serverChanges';
-import { SETTINGS_TABLES } from './tables';
 
 function listPayloads<Payload>(changes: readonly Change[], table: SyncTableName): Payload[] {
   return changes.flatMap((change) =>

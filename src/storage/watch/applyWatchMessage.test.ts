@@ -16,7 +16,7 @@ import {
   saveExpenseCategory,
   TODAY,
   WATER,
-} from '../../../__tests__/watch/support';
+} from '../../../__tests__/support/watch';
 import { applyWatchMessage } from './applyWatchMessage';
 import { findReceipt, listRecentReceipts } from './receipts';
 

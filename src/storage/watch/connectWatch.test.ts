@@ -12,7 +12,7 @@ import {
   startPhone,
   TODAY,
   WATER,
-} from '../../../__tests__/watch/support';
+} from '../../../__tests__/support/watch';
 import { connectWatch } from './connectWatch';
 
 let phone: Awaited<ReturnType<typeof startPhone>>;

@@ -19,7 +19,7 @@ export function connectWatch(
   let lastSentJson: string | null = null;
   let sendTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function applyWaitingMessages(): void {
+  function applyPendingMessages(): void {
     try {
       for (const json of transport.listMessages()) {
         applyWatchMessage(stores.store, json);
@@ -48,7 +48,7 @@ export function connectWatch(
   }
 
   function exchangeMessages(): void {
-    applyWaitingMessages();
+    applyPendingMessages();
     sendChanges();
   }
 

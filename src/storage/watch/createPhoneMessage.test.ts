@@ -20,7 +20,7 @@ import {
   saveSteps,
   startPhone,
   TODAY,
-} from '../../../__tests__/watch/support';
+} from '../../../__tests__/support/watch';
 import erasedPhoneMessage from '../../../targets/watch-tests/Fixtures/phone-message-erased.json';
 import phoneMessage from '../../../targets/watch-tests/Fixtures/phone-message.json';
 import watchMessage from '../../../targets/watch-tests/Fixtures/watch-message.json';

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 
 import { waterEntries } from '@/storage/schema';
 
-import { ENGLISH, startPhone } from '../../../__tests__/watch/support';
+import { ENGLISH, startPhone } from '../../../__tests__/support/watch';
 import { connectWatch } from './connectWatch';
 
 const SEED = 20_270_122;

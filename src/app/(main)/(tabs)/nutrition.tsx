@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { openMetric } from '@/components/metrics/openMetric';
 import { DateBar } from '@/components/navigation/DateBar';
 import { TabScreen } from '@/components/navigation/TabScreen';
 import { MealCard } from '@/components/nutrition/meals/MealCard';
-import { openMetric } from '@/components/nutrition/overview/openMetric';
 import { OverviewPager } from '@/components/nutrition/overview/OverviewPager';
 import { WaterCard } from '@/components/nutrition/water/WaterCard';
 import { IconButton } from '@/components/ui/IconButton';

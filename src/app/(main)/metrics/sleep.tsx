@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { useSleepTexts } from '@/components/health/sleep/useSleepTexts';
 import { MetricChartCard } from '@/components/metrics/MetricChartCard';
 import { MetricDetailScreen } from '@/components/metrics/MetricDetailScreen';
 import { Card } from '@/components/ui/Card';
@@ -10,12 +9,13 @@ import { ListRow } from '@/components/ui/ListRow';
 import { listSleepDays } from '@/domain/health/sleepDays';
 import { useHealthSamples } from '@/hooks/health/useHealthSamples';
 import { useSleepSeries } from '@/hooks/health/useHealthSeries';
+import { useSleepFormatter } from '@/hooks/health/useSleepFormatter';
 import { usePeriodSelection } from '@/hooks/metrics/usePeriodSelection';
 import { useFormatter } from '@/hooks/useFormatter';
 
 export default function SleepScreen(): ReactElement {
   const { formatRelativeDate, formatDuration } = useFormatter();
-  const { formatPeriod, listTypicalTimes } = useSleepTexts();
+  const { formatPeriod, listTypicalTimes } = useSleepFormatter();
   const selection = usePeriodSelection();
   const series = useSleepSeries(selection.period);
   const days = listSleepDays(useHealthSamples('sleep', selection.period));

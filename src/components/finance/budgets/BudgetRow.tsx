@@ -11,7 +11,7 @@ import { useToday } from '@/context/selectedDate';
 import {
   calculateBudgetPercent,
   calculateDailyAllowanceCents,
-  calculateElapsedShare,
+  calculateElapsedMonthShare,
   getBudgetLevel,
   type BudgetLevel,
   type BudgetUsage,
@@ -89,7 +89,7 @@ export function BudgetRow({ usage, month, onPress }: Props): ReactElement {
       <ProgressBar
         progress={spentCents / limitCents}
         color={colors.bar}
-        marker={isCurrentMonth ? calculateElapsedShare(today) : undefined}
+        marker={isCurrentMonth ? calculateElapsedMonthShare(today) : undefined}
       />
       <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text variant="detail" weight="medium" color={colors.text}>

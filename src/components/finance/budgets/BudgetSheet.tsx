@@ -22,7 +22,7 @@ export function BudgetSheet({ month, budget }: { month: string; budget?: Budget 
   const profile = useProfile();
   const { formatMoneyInput, formatDatePart } = useFormatter();
   const { closeSheet } = useCurrentSheet();
-  const { setBudget, removeBudget } = useBudgetActions();
+  const { saveBudget, deleteBudget } = useBudgetActions();
   const budgets = useBudgets(month);
   const categoryWithoutBudget = useMostUsedCategories('expense').find(({ id }) =>
     budgets.every(({ categoryId }) => categoryId !== id),
@@ -37,7 +37,7 @@ export function BudgetSheet({ month, budget }: { month: string; budget?: Budget 
     },
     schema: createBudgetSchema(profile, budget?.limitCents),
     onSubmit: ({ limit, ...fields }) =>
-      setBudget({ ...fields, limitCents: convertToCents(limit) }, month),
+      saveBudget({ ...fields, limitCents: convertToCents(limit) }, month),
     onSaved: closeSheet,
   });
   const { categoryId, scope } = form.values;
@@ -48,7 +48,7 @@ export function BudgetSheet({ month, budget }: { month: string; budget?: Budget 
       title={t(budget ? 'finance.budgets.editTitle' : 'finance.budgets.addTitle')}
       subtitle={budget && name}
       form={form}
-      onDelete={budget && (() => removeBudget(budget))}
+      onDelete={budget && (() => deleteBudget(budget))}
     >
       <MoneyField
         accessibilityLabel={t('finance.budgets.limit')}

@@ -18,7 +18,7 @@ import { useRecurringEntryActions } from '@/hooks/finance/useRecurringEntries';
 export function RecurringEntrySheet({ entry }: { entry: RecurringEntry }): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const { editEntry } = useRecurringEntryActions();
+  const { updateEntry } = useRecurringEntryActions();
   const form = usePaymentForm({
     payment: entry,
     date: findUpcomingDueDate(entry, today),
@@ -26,7 +26,7 @@ export function RecurringEntrySheet({ entry }: { entry: RecurringEntry }): React
     endDate: entry.endDate,
     allowsEarlierEnd: true,
     onSubmit: (input, { interval, endDate }) =>
-      editEntry(entry.id, { ...input, interval: interval ?? entry.interval, endDate }),
+      updateEntry(entry.id, { ...input, interval: interval ?? entry.interval, endDate }),
   });
   const { date, endDate } = form.values;
 

@@ -4,9 +4,9 @@ import { View } from 'react-native';
 
 import { getCategoryIcon } from '@/components/finance/categories/categoryIcons';
 import { CategoryMenuSheet } from '@/components/finance/categories/CategoryMenuSheet';
-import { MonthSheet } from '@/components/finance/MonthSheet';
 import { Chip } from '@/components/ui/Chip';
 import { SearchField } from '@/components/ui/SearchField';
+import { MonthSheet } from '@/components/ui/sheets/MonthSheet';
 import { useSheets } from '@/context/sheets';
 import { getCategoryName } from '@/domain/categories';
 import type { TransactionFilter } from '@/domain/transactionSearch';

@@ -25,8 +25,8 @@ interface Props {
 export function TransactionSheet({ date, defaultInterval, transaction }: Props): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const { logTransaction, editTransaction, deleteTransaction } = useTransactionActions();
-  const { createEntry, repeatTransaction } = useRecurringEntryActions();
+  const { logTransaction, updateTransaction, deleteTransaction } = useTransactionActions();
+  const { addEntry, repeatTransaction } = useRecurringEntryActions();
 
   const form = usePaymentForm({
     payment: transaction,
@@ -35,10 +35,10 @@ export function TransactionSheet({ date, defaultInterval, transaction }: Props):
     endDate: null,
     onSubmit: (input, { interval, endDate }) => {
       if (interval === null) {
-        return transaction ? editTransaction(transaction.id, input) : logTransaction(input);
+        return transaction ? updateTransaction(transaction.id, input) : logTransaction(input);
       }
       const entry = { ...input, interval, endDate };
-      return transaction ? repeatTransaction(transaction.id, entry) : createEntry(entry);
+      return transaction ? repeatTransaction(transaction.id, entry) : addEntry(entry);
     },
   });
 

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
+import { ArchivableItemHeader } from '@/components/goals/archive/ArchivableItemHeader';
 import { ArchivedNotice } from '@/components/goals/archive/ArchivedNotice';
-import { DetailHeader } from '@/components/goals/archive/DetailHeader';
 import { GoalEntrySheet } from '@/components/goals/entry/GoalEntrySheet';
 import { GoalSheet } from '@/components/goals/GoalSheet';
 import { Screen } from '@/components/navigation/Screen';
@@ -35,7 +35,7 @@ export function GoalDetail({ goal }: { goal: Goal }): ReactElement {
       isScrollable={false}
       footer={isArchived ? undefined : updateButton}
       header={
-        <DetailHeader
+        <ArchivableItemHeader
           area="goals"
           item={goal}
           isArchived={isArchived}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
+import { ArchivableItemHeader } from '@/components/goals/archive/ArchivableItemHeader';
 import { ArchivedNotice } from '@/components/goals/archive/ArchivedNotice';
-import { DetailHeader } from '@/components/goals/archive/DetailHeader';
 import { HabitSheet } from '@/components/habits/HabitSheet';
 import { Screen } from '@/components/navigation/Screen';
 import { useToday } from '@/context/selectedDate';
@@ -24,7 +24,7 @@ export function HabitDetail({ habit }: { habit: Habit }): ReactElement {
   return (
     <Screen
       header={
-        <DetailHeader
+        <ArchivableItemHeader
           area="habits"
           item={habit}
           isArchived={habit.archived}

@@ -6,7 +6,8 @@ import { AddButton } from '@/components/ui/AddButton';
 import { useSheets } from '@/context/sheets';
 import type { BodyValueType } from '@/domain/health/samples';
 import type { Period } from '@/domain/periods';
-import { useBodyDays, useBodyFormat, useLatestBodyDays } from '@/hooks/health/useBodySeries';
+import { useBodyDays, useLatestBodyDays } from '@/hooks/health/useBodyDays';
+import { useBodyFormatter } from '@/hooks/health/useBodyFormatter';
 
 import { BodyChart } from './BodyChart';
 import { WeightSheet } from './WeightSheet';
@@ -14,7 +15,7 @@ import { WeightSheet } from './WeightSheet';
 export function BodyCard({ type, period }: { type: BodyValueType; period: Period }): ReactElement {
   const { t } = useTranslation();
   const { openSheet } = useSheets();
-  const { formatValue, describeDay } = useBodyFormat(type);
+  const { formatValue, describeDay } = useBodyFormatter(type);
   const days = useBodyDays(type, period);
   const latestDay = useLatestBodyDays(type, period.endDate).at(-1);
   return (

@@ -9,7 +9,7 @@ import { addPlusSign, MISSING_VALUE } from '@/domain/format/numbers';
 import { calculateBodyChange, type BodyDay } from '@/domain/health/body';
 import type { BodyValueType } from '@/domain/health/samples';
 import type { Period } from '@/domain/periods';
-import { useBodyFormat } from '@/hooks/health/useBodySeries';
+import { useBodyFormatter } from '@/hooks/health/useBodyFormatter';
 import { usePeriodLabels } from '@/hooks/metrics/usePeriodLabels';
 import { useFormatter } from '@/hooks/useFormatter';
 
@@ -33,7 +33,7 @@ export function BodyChart({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatFixed, formatDateRange } = useFormatter();
-  const { formatValue } = useBodyFormat(type);
+  const { formatValue } = useBodyFormatter(type);
   const isCurrentPeriod = period.endDate === useToday();
   const dates = listDates(period);
   const xLabels = usePeriodLabels(period.length, dates);

@@ -10,7 +10,8 @@ import { Text } from '@/components/ui/Text';
 import type { BodyValueType } from '@/domain/health/samples';
 import { sumValues } from '@/domain/numbers';
 import type { Period } from '@/domain/periods';
-import { useBodyDays, useBodyFormat } from '@/hooks/health/useBodySeries';
+import { useBodyDays } from '@/hooks/health/useBodyDays';
+import { useBodyFormatter } from '@/hooks/health/useBodyFormatter';
 import { useFormatter } from '@/hooks/useFormatter';
 
 import { BodyChart } from './BodyChart';
@@ -24,7 +25,7 @@ interface Props {
 export function BodyDetailCards({ type, period }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { formatRelativeDate, formatFixed } = useFormatter();
-  const { formatValue, formatTrend } = useBodyFormat(type);
+  const { formatValue, formatTrend } = useBodyFormatter(type);
   const [selectedDate, setSelectedDate] = useState<string>();
   const days = useBodyDays(type, period);
   const shownDay = days.find(({ date }) => date === selectedDate) ?? days.at(-1);

@@ -6,7 +6,7 @@ import { MetricDetailScreen } from '@/components/metrics/MetricDetailScreen';
 import { IconButton } from '@/components/ui/IconButton';
 import { useSheets } from '@/context/sheets';
 import type { BodyValueType } from '@/domain/health/samples';
-import { useBodyFormat } from '@/hooks/health/useBodySeries';
+import { useBodyFormatter } from '@/hooks/health/useBodyFormatter';
 import { useHealthSamples } from '@/hooks/health/useHealthSamples';
 import { usePeriodSelection } from '@/hooks/metrics/usePeriodSelection';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -18,7 +18,7 @@ export function BodyScreen({ type }: { type: BodyValueType }): ReactElement {
   const { t } = useTranslation();
   const { openSheet } = useSheets();
   const { formatRelativeDate, formatTime } = useFormatter();
-  const { convertValue, formatValue } = useBodyFormat(type);
+  const { convertValue, formatValue } = useBodyFormatter(type);
   const selection = usePeriodSelection();
   const readings = useHealthSamples(type, selection.period);
   return (

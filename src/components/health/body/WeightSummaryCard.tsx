@@ -7,12 +7,13 @@ import { Text } from '@/components/ui/Text';
 import { useToday } from '@/context/selectedDate';
 import { toInstant } from '@/domain/dates';
 import { getPeriod } from '@/domain/periods';
-import { useBodyFormat, useLatestBodyDays } from '@/hooks/health/useBodySeries';
+import { useLatestBodyDays } from '@/hooks/health/useBodyDays';
+import { useBodyFormatter } from '@/hooks/health/useBodyFormatter';
 
 /** The latest weight up to `date`, and the trend that led to it. */
 export function WeightSummaryCard({ date }: { date: string }): ReactElement {
   const { t } = useTranslation();
-  const { formatValue, describeDay } = useBodyFormat('weight');
+  const { formatValue, describeDay } = useBodyFormatter('weight');
   const today = useToday();
   const days = useLatestBodyDays('weight', date);
   const latestDay = days.at(-1);

@@ -10,13 +10,12 @@ import { listSleepDays } from '@/domain/health/sleepDays';
 import type { Period } from '@/domain/periods';
 import { useHealthSamples } from '@/hooks/health/useHealthSamples';
 import { useSleepSeries } from '@/hooks/health/useHealthSeries';
+import { useSleepFormatter } from '@/hooks/health/useSleepFormatter';
 import { formatWithUnit } from '@/hooks/metrics/metricSeries';
-
-import { useSleepTexts } from './useSleepTexts';
 
 export function SleepCard({ period }: { period: Period }): ReactElement {
   const { t } = useTranslation();
-  const { formatPeriod, listTypicalTimes } = useSleepTexts();
+  const { formatPeriod, listTypicalTimes } = useSleepFormatter();
   const today = useToday();
   const series = useSleepSeries(period);
   const days = listSleepDays(useHealthSamples('sleep', period));

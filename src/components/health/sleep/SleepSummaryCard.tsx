@@ -10,15 +10,14 @@ import { MISSING_VALUE } from '@/domain/format/numbers';
 import { listSleepDays } from '@/domain/health/sleepDays';
 import { getPeriod } from '@/domain/periods';
 import { useHealthSamples } from '@/hooks/health/useHealthSamples';
+import { useSleepFormatter } from '@/hooks/health/useSleepFormatter';
 import { useFormatter } from '@/hooks/useFormatter';
-
-import { useSleepTexts } from './useSleepTexts';
 
 /** The sleep that ended on `date`, and the six days before it. */
 export function SleepSummaryCard({ date }: { date: string }): ReactElement {
   const { t } = useTranslation();
   const { formatDuration } = useFormatter();
-  const { formatPeriod } = useSleepTexts();
+  const { formatPeriod } = useSleepFormatter();
   const today = useToday();
   const week = getTrailingRange(date, 7);
   const days = listSleepDays(useHealthSamples('sleep', week));

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { openMetric } from '@/components/metrics/openMetric';
 import { Card } from '@/components/ui/Card';
 
 import { CalorieRing } from './CalorieRing';
-import { openMetric } from './openMetric';
 import { ProteinBar } from './ProteinBar';
 import { WaterGauge } from './WaterGauge';
 

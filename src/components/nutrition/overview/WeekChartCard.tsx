@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { MetricBarChart } from '@/components/metrics/MetricBarChart';
+import { openMetric } from '@/components/metrics/openMetric';
 import { Card } from '@/components/ui/Card';
 import { CardCaption } from '@/components/ui/CardCaption';
 import { Figure } from '@/components/ui/Figure';
@@ -15,8 +16,6 @@ import { getPeriod } from '@/domain/periods';
 import { formatWithUnit } from '@/hooks/metrics/metricSeries';
 import { useNutritionSeries } from '@/hooks/nutrition/useNutritionSeries';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
-
-import { openMetric } from './openMetric';
 
 interface Props {
   metric: NutritionMetric;

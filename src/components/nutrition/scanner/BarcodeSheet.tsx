@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { FormSheet } from '@/components/ui/sheets/FormSheet';
 import { TextField } from '@/components/ui/TextField';
 import { useCurrentSheet } from '@/context/sheets';
-import { BARCODE_SCHEMA } from '@/domain/barcodes';
+import { barcodeSchema } from '@/domain/barcodes';
 import { useValidatedForm } from '@/hooks/useValidatedForm';
 
 /** Takes a barcode's number in place of a scan. */
@@ -13,7 +13,7 @@ export function BarcodeSheet({ onSubmit }: { onSubmit: (barcode: string) => void
   const { closeSheet } = useCurrentSheet();
   const form = useValidatedForm({
     defaultValues: { barcode: '' },
-    schema: BARCODE_SCHEMA,
+    schema: barcodeSchema,
     onSubmit: ({ barcode }) => {
       onSubmit(barcode);
       return true;

@@ -6,7 +6,7 @@ import { NewFoodSheet } from '@/components/nutrition/forms/NewFoodSheet';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import type { DatedMeal } from '@/domain/nutrition';
-import type { CatalogStatus, LookupResult } from '@/hooks/nutrition/lookUpBarcode';
+import type { CatalogStatus, LookupResult } from '@/storage/nutrition/lookUpBarcode';
 
 function CatalogNotice({ status }: { status: CatalogStatus }): ReactElement | null {
   const { t } = useTranslation();

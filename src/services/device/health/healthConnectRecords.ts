@@ -5,10 +5,10 @@ import {
   type RecordResult,
 } from 'react-native-health-connect';
 
+import { MINUTE_MS, type Interval } from '@/domain/dates';
 import type { Workout } from '@/domain/health/workouts';
 import { findWorkoutType } from '@/domain/health/workoutTypes';
 import { sumValues } from '@/domain/numbers';
-import { MINUTE_MS, type Interval } from '@/domain/sleep';
 import type { BodyReading } from '@/services/healthSource';
 
 import { HEALTH_CONNECT_ACTIVITIES } from './healthConnectActivities';

@@ -1,9 +1,9 @@
 import type * as HealthConnect from 'react-native-health-connect';
 import { SdkAvailabilityStatus } from 'react-native-health-connect';
 
+import type { Interval } from '@/domain/dates';
 import { HEALTH_TYPES, type HealthType } from '@/domain/health/samples';
 import type { Workout } from '@/domain/health/workouts';
-import type { Interval } from '@/domain/sleep';
 import type { HealthSource } from '@/services/healthSource';
 
 import {

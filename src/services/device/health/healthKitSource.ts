@@ -5,11 +5,10 @@ import {
 } from '@kingstinct/react-native-healthkit/types';
 import { Linking } from 'react-native';
 
-import { toLocalDate } from '@/domain/dates';
+import { toLocalDate, type Interval } from '@/domain/dates';
 import { HEALTH_TYPES, type HealthType } from '@/domain/health/samples';
 import type { Workout } from '@/domain/health/workouts';
 import { findWorkoutType } from '@/domain/health/workoutTypes';
-import type { Interval } from '@/domain/sleep';
 import type { HealthSource } from '@/services/healthSource';
 
 import { HEALTH_KIT_ACTIVITIES } from './healthKitActivities';

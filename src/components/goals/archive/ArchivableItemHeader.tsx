@@ -19,7 +19,13 @@ interface Props {
 }
 
 /** The header of a goal's or habit's screen, with a menu to edit, archive, restore or delete it. */
-export function DetailHeader({ area, item, isArchived, actions, onEdit }: Props): ReactElement {
+export function ArchivableItemHeader({
+  area,
+  item,
+  isArchived,
+  actions,
+  onEdit,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { openSheet } = useSheets();
 

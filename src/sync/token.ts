@@ -1,5 +1,5 @@
 import { refreshSession } from '@/api/account';
-import { createApiClient, type ApiClient } from '@/api/client';
+import type { ApiClient } from '@/api/client';
 import { UnsentRequestError } from '@/api/failures';
 import { tokenIssuedAt } from '@/storage/sync/syncState';
 
@@ -25,19 +25,6 @@ export async function saveToken(
 
 export function removeToken({ secureStore }: SyncDependencies): Promise<void> {
   return secureStore.removeItem(TOKEN_KEY);
-}
-
-/** A client whose requests fail at once while the phone is offline, and after `signal` aborts. */
-export function createClient(
-  { apiUrl, networkStatus }: SyncDependencies,
-  { token, signal }: { token?: string; signal?: AbortSignal } = {},
-): ApiClient {
-  const client = createApiClient(apiUrl, token);
-  client.interceptors.request.use((config) => {
-    if (!networkStatus.isOnline()) throw new UnsentRequestError('offline');
-    return { ...config, signal };
-  });
-  return client;
 }
 
 /** A token lasts 90 days, so a phone that syncs within that time stays signed in. */

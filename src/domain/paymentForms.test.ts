@@ -1,5 +1,5 @@
 import { convertToCents } from './money';
-import { createPaymentSchema, type PaymentValues } from './paymentSchema';
+import { createPaymentSchema, type PaymentValues } from './paymentForms';
 import { findFieldMessages } from './validation';
 
 const EURO = { language: 'en', currency: 'EUR' } as const;

@@ -1,13 +1,13 @@
 import type { BuiltInCategoryKey } from '@/domain/categories';
 import type { Language } from '@/domain/profile';
 
-export interface Sample extends Record<Language, string> {
+export interface DemoPayment extends Record<Language, string> {
   category: BuiltInCategoryKey;
   amountCents: number;
 }
 
 /** `amountCents` is a typical price, which the seed varies. */
-export const PURCHASES: readonly Sample[] = [
+export const PURCHASES: readonly DemoPayment[] = [
   { category: 'food', en: 'Supermarket', de: 'Supermarkt', amountCents: 1700 },
   { category: 'food', en: 'Supermarket', de: 'Supermarkt', amountCents: 1200 },
   { category: 'food', en: 'Organic shop', de: 'Bioladen', amountCents: 1300 },
@@ -28,7 +28,7 @@ export const PURCHASES: readonly Sample[] = [
 ];
 
 /** Today's purchase, then yesterday's last one. */
-export const LATEST_PURCHASES: readonly Sample[] = [
+export const LATEST_PURCHASES: readonly DemoPayment[] = [
   { category: 'food', en: 'Weekly market', de: 'Wochenmarkt', amountCents: 2380 },
   { category: 'leisure', en: 'Cinema', de: 'Kino', amountCents: 2400 },
 ];
@@ -46,7 +46,7 @@ export const MONTH_TO_DATE = {
   ],
 } as const;
 
-export const MONTHLY_PAYMENTS: readonly (Sample & { dayOfMonth: string })[] = [
+export const MONTHLY_PAYMENTS: readonly (DemoPayment & { dayOfMonth: string })[] = [
   { category: 'salary', en: 'Salary', de: 'Gehalt', amountCents: 285_000, dayOfMonth: '01' },
   { category: 'housing', en: 'Rent', de: 'Miete', amountCents: 78_000, dayOfMonth: '01' },
   { category: 'subscriptions', en: 'Phone', de: 'Handy', amountCents: 1900, dayOfMonth: '05' },

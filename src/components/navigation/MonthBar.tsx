@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MonthSheet } from '@/components/finance/MonthSheet';
-import { PeriodBar } from '@/components/navigation/PeriodBar';
+import { MonthSheet } from '@/components/ui/sheets/MonthSheet';
 import { useToday } from '@/context/selectedDate';
 import { useSheets } from '@/context/sheets';
 import { getMonth, shiftMonth } from '@/domain/dates';
 import { useFormatter } from '@/hooks/useFormatter';
+import { PeriodBar } from './PeriodBar';
 
 interface Props {
   month: string;

@@ -4,13 +4,13 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { IconButton } from '@/components/ui/IconButton';
-import { Sheet } from '@/components/ui/sheets/Sheet';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useToday } from '@/context/selectedDate';
 import { useCurrentSheet } from '@/context/sheets';
 import { getMonth, shiftMonth } from '@/domain/dates';
 import { useFormatter } from '@/hooks/useFormatter';
+import { Sheet } from './Sheet';
 
 interface Props {
   value: string | null;

@@ -1,18 +1,24 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Statistic } from '@/components/ui/StatisticRow';
 import type { IconName } from '@/constants/icons';
+import type { Interval } from '@/domain/dates';
 import { MISSING_VALUE } from '@/domain/format/numbers';
 import { findMedianSleepTime, type SleepDay } from '@/domain/health/sleepDays';
-import type { Interval } from '@/domain/sleep';
 import { useFormatter } from '@/hooks/useFormatter';
 
-interface SleepTexts {
-  formatPeriod: (period: Interval) => string;
-  listTypicalTimes: (days: readonly SleepDay[]) => (Statistic & { icon: IconName })[];
+interface TypicalTime {
+  icon: IconName;
+  label: string;
+  value: string;
+  detail: string;
 }
 
-export function useSleepTexts(): SleepTexts {
+interface SleepFormatter {
+  formatPeriod: (period: Interval) => string;
+  listTypicalTimes: (days: readonly SleepDay[]) => TypicalTime[];
+}
+
+export function useSleepFormatter(): SleepFormatter {
   const { t } = useTranslation();
   const { formatTime } = useFormatter();
   const formatMedian = (time: string | null): string => (time ? formatTime(time) : MISSING_VALUE);

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { RingRow } from '@/components/today/RingRow';
 import { useSteps } from '@/hooks/health/useHealthSamples';
 import { useTargets } from '@/hooks/settings/useTargets';
+import { RingRow } from './RingRow';
 
 export function StepsRing({ date }: { date: string }): ReactElement {
   const steps = useSteps(date);
