@@ -13,7 +13,7 @@ export const GERMAN_TEXTS = {
   'No categories': 'Keine Kategorien',
   'No foods yet': 'Noch keine Lebensmittel',
   'Not saved. Enter it on your iPhone.': 'Nicht gespeichert. Trag es auf dem iPhone ein.',
-  'Not synced today': 'Heute nicht abgeglichen',
+  'Not synced today': 'Heute nicht synchronisiert',
   OK: 'OK',
   'Open Rundum on your iPhone': 'Öffne Rundum auf deinem iPhone',
   Protein: 'Eiweiß',

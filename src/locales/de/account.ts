@@ -5,9 +5,9 @@ export const account: typeof en.account = {
   signIn: 'Anmelden',
   signInAgain: 'Erneut anmelden',
   signUp: 'Konto erstellen',
-  settingsHint: 'Anmelden für Backup und Abgleich',
+  settingsHint: 'Sichern und synchronisieren',
   intro: {
-    title: 'Sichern und abgleichen',
+    title: 'Sichern und synchronisieren',
     message:
       'Mit einem Konto sind deine Daten gesichert und auf all deinen Handys gleich. Rundum funktioniert auch ohne.',
     signedInTitle: 'Du bist angemeldet',
@@ -17,7 +17,7 @@ export const account: typeof en.account = {
     syncedTitle: 'In deinem Backup',
     syncedMessage: 'Plan, Essen, Wasser, Finanzen, Ziele, Gewohnheiten und Einstellungen',
     localTitle: 'Geht nie an den Server',
-    localMessage: 'Notizen und Gesundheitswerte, auch selbst eingetragene',
+    localMessage: 'Gesperrte Notizen und alle Gesundheitsdaten, auch selbst eingetragene',
   },
   form: {
     email: 'E-Mail',
@@ -50,18 +50,18 @@ export const account: typeof en.account = {
     offline: 'Du bist offline. Verbinde dich mit dem Internet und versuch es noch einmal.',
     unreachable: 'Der Server ist nicht erreichbar. Versuch es gleich noch einmal.',
     serverError: 'Der Server hat gerade ein Problem. Versuch es gleich noch einmal.',
-    unauthorized: 'Deine Anmeldung ist abgelaufen. Melde dich bitte erneut an.',
+    unauthorized: 'Deine Anmeldung ist abgelaufen. Melde dich erneut an.',
     upgradeRequired: 'Aktualisiere Rundum und versuch es dann noch einmal.',
     invalidCredentials: 'E-Mail-Adresse oder Passwort stimmt nicht.',
     invalidCode:
-      'Der Code stimmt nicht oder gilt nicht mehr. Prüf ihn oder fordere einen neuen an.',
-    invalidRequest: 'Der Server hat das nicht angenommen. Prüf bitte die E-Mail-Adresse.',
+      'Der Code stimmt nicht oder gilt nicht mehr. Prüfe ihn oder fordere einen neuen an.',
+    invalidRequest: 'Der Server hat das nicht angenommen. Prüfe die E-Mail-Adresse.',
     rateLimited: 'Zu viele Versuche. In {{duration}} geht es wieder.',
-    unexpected: 'Das hat nicht geklappt. Versuch es bitte noch einmal.',
+    unexpected: 'Das hat nicht geklappt. Versuch es noch einmal.',
   },
   states: {
     synced: { title: 'Alles gesichert', message: 'Neue Einträge werden automatisch gesichert.' },
-    syncing: { title: 'Abgleich läuft …', message: 'Du kannst Rundum dabei weiter nutzen.' },
+    syncing: { title: 'Wird synchronisiert …', message: 'Du kannst Rundum dabei weiter nutzen.' },
     waiting: { title: 'Änderungen warten', message: 'Sie werden gleich gesichert.' },
     offline: {
       title: 'Offline',
@@ -69,7 +69,7 @@ export const account: typeof en.account = {
         'Deine Änderungen bleiben auf diesem Handy und werden gesichert, sobald du wieder online bist.',
     },
     failed: {
-      title: 'Abgleich unterbrochen',
+      title: 'Nicht synchronisiert',
       message: 'Deine Änderungen bleiben auf diesem Handy. Rundum versucht es von selbst wieder.',
     },
     expired: {
@@ -80,11 +80,11 @@ export const account: typeof en.account = {
     upgradeRequired: {
       title: 'Update nötig',
       message:
-        'Ein anderes Handy nutzt eine neuere Version von Rundum. Aktualisiere die App, damit der Abgleich weiterläuft.',
+        'Ein anderes Handy nutzt eine neuere Version von Rundum. Aktualisiere die App, um weiter zu synchronisieren.',
     },
     settingsDiffer: {
-      title: 'Noch eine Frage',
-      message: 'Dieses Handy und dein Konto haben verschiedene Einstellungen.',
+      title: 'Einstellungen weichen ab',
+      message: 'Dieses Handy und dein Konto haben unterschiedliche Einstellungen.',
     },
     rejected: {
       title: 'Teilweise gesichert',
@@ -93,7 +93,7 @@ export const account: typeof en.account = {
   },
   requiredActions: {
     expired: 'Melde dich erneut an',
-    upgradeRequired: 'Aktualisiere Rundum für den Abgleich',
+    upgradeRequired: 'Aktualisiere Rundum zum Synchronisieren',
     settingsDiffer: 'Wähle, welche Einstellungen gelten',
     rejected: 'Sieh nach, was abgelehnt wurde',
   },
@@ -101,7 +101,7 @@ export const account: typeof en.account = {
     lastBackup: 'Letztes Backup',
     waiting: 'Offen',
     rejected: 'Abgelehnt',
-    syncNow: 'Jetzt abgleichen',
+    syncNow: 'Jetzt synchronisieren',
     pullProgress: '{{rowCount, number}} Einträge empfangen',
     pushProgress: '{{rowCount, number}} Einträge gesichert',
     notBackedUp_one: '{{count, number}} Änderung auf diesem Handy ist nicht gesichert.',
@@ -109,7 +109,7 @@ export const account: typeof en.account = {
   },
   rejections: {
     title: 'Abgelehnte Änderungen',
-    hint: 'Bearbeite einen Eintrag oder tippe auf „Jetzt abgleichen“, um ihn erneut zu senden.',
+    hint: 'Bearbeite einen Eintrag oder tippe auf „Jetzt synchronisieren“, um ihn erneut zu senden.',
     explanation:
       'Der Server nimmt einen Wert in diesem Eintrag nicht an, deshalb liegt er nur auf diesem Handy. Falls du das Problem meldest, hilft diese technische Angabe:',
     more: 'und {{rowCount, number}} weitere',
@@ -144,12 +144,12 @@ export const account: typeof en.account = {
   otherAccount: {
     title: 'Das ist ein anderes Konto',
     message:
-      'Die Daten auf diesem Handy wurden zuletzt mit {{previousEmail}} abgeglichen. Du meldest dich als {{email}} an.',
+      'Die Daten auf diesem Handy wurden zuletzt mit {{previousEmail}} synchronisiert. Du meldest dich als {{email}} an.',
     addTitle: 'Daten vom Handy mitnehmen',
     addMessage: 'Die Einträge kommen zu diesem Konto hinzu.',
     replaceTitle: 'Mit den Daten des Kontos starten',
     replaceMessage:
-      'Die Einträge auf diesem Handy werden entfernt. Notizen und Gesundheitswerte bleiben.',
+      'Die Einträge auf diesem Handy werden entfernt. Notizen und Gesundheitsdaten bleiben.',
     confirmTitle: 'Einträge vom Handy entfernen?',
     confirmMessage: 'Was gesichert ist, bleibt im Konto {{previousEmail}}. Der Rest geht verloren.',
     confirm: 'Entfernen und anmelden',
@@ -174,10 +174,10 @@ export const account: typeof en.account = {
     action: 'Alle Daten auf diesem Handy löschen',
     title: 'Alle Daten auf diesem Handy löschen?',
     message:
-      'Alle Einträge, Notizen, Gesundheitswerte, Erinnerungen und Einstellungen werden aus Rundum entfernt. Das lässt sich nicht rückgängig machen.',
+      'Alle Einträge, Notizen, Gesundheitsdaten, Erinnerungen und Einstellungen werden aus Rundum entfernt. Das lässt sich nicht rückgängig machen.',
     backupStays: 'Du wirst vorher abgemeldet. Dein Backup bleibt in deinem Konto.',
     confirm: 'Alles löschen',
     done: 'Alle Daten wurden gelöscht',
-    failed: 'Es konnte nicht alles gelöscht werden. Versuch es bitte noch einmal.',
+    failed: 'Es konnte nicht alles gelöscht werden. Versuch es noch einmal.',
   },
 };

@@ -71,5 +71,5 @@ export const errors: typeof en.errors = {
     'Es wurde nichts gelöscht. Prüfe, ob auf deinem Handy Speicher frei ist, und versuch es noch einmal.',
   notFoundTitle: 'Diese Seite gibt es nicht',
   notFoundMessage: 'Vielleicht ist der Link veraltet.',
-  notFoundAction: 'Zur Übersicht',
+  notFoundAction: 'Zu „Heute“',
 };

@@ -15,7 +15,7 @@ export const dataExport: typeof en.dataExport = {
     health: 'Gesundheit',
     finance: 'Finanzen',
     goals: 'Ziele und Gewohnheiten',
-    plan: 'Tagespläne',
+    plan: 'Plan',
     settings: 'Einstellungen und Tagesziele',
   },
   healthUnavailable:

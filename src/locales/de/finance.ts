@@ -46,7 +46,7 @@ export const finance: typeof en.finance = {
     count_one: '1 Buchung',
     count_other: '{{count, number}} Buchungen',
     recurring: 'Dauerbuchung',
-    fromWatch: 'Von der Uhr',
+    fromWatch: 'Von der Apple Watch',
     occurrenceHint: 'Gehört zu einer Dauerbuchung. Änderungen gelten nur für diese eine Buchung.',
     logged: {
       expense: 'Ausgabe über {{amount}} eingetragen',
@@ -81,7 +81,7 @@ export const finance: typeof en.finance = {
     description: 'Miete, Gehalt, Abos',
     add: 'Dauerbuchung hinzufügen',
     addTitle: 'Neue Dauerbuchung',
-    editTitle: 'Dauerbuchung ändern',
+    editTitle: 'Dauerbuchung bearbeiten',
     editHint: 'Gilt nur für künftige Buchungen',
     repeat: 'Wiederholen',
     start: 'Beginn',
@@ -121,7 +121,7 @@ export const finance: typeof en.finance = {
     archivedFootnote:
       'Archivierte Kategorien behalten ihre Buchungen, stehen für neue aber nicht zur Wahl.',
     emptyTitle: 'Keine aktive Kategorie',
-    emptyMessage: 'Leg eine Kategorie an oder hol eine aus dem Archiv zurück.',
+    emptyMessage: 'Leg eine Kategorie an oder stell eine archivierte wieder her.',
   },
   iconNames: {
     pricetag: 'Etikett',
@@ -177,7 +177,7 @@ export const finance: typeof en.finance = {
     categoryRequired: 'Wähle eine Kategorie',
     endBeforeStart: 'Das Ende darf nicht vor dem Beginn liegen',
     archivedName:
-      'So heißt schon eine archivierte Kategorie. Du kannst sie unter „Kategorien“ zurückholen.',
+      'So heißt schon eine archivierte Kategorie. Du kannst sie unter „Kategorien“ wiederherstellen.',
     duplicateName: 'Eine Kategorie mit diesem Namen gibt es schon',
   },
 };

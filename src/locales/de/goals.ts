@@ -1,9 +1,9 @@
 import type * as en from '@/locales/en/goals';
 
 export const goals: typeof en.goals = {
-  add: 'Ziel anlegen',
+  add: 'Ziel hinzufügen',
   emptyTitle: 'Noch keine Ziele',
-  emptyMessage: 'Verfolge eine Zahl vom Start bis zu deinem Ziel.',
+  emptyMessage: 'Leg Start- und Zielwert fest und sieh, wie weit du bist.',
   start: 'Startwert',
   target: 'Zielwert',
   deadline: 'Stichtag',
@@ -30,7 +30,7 @@ export const goals: typeof en.goals = {
     unit: 'Einheit (optional)',
     unitPlaceholder: 'z. B. €, kg, km oder Bücher',
     startDate: 'Beginn',
-    noDeadline: 'Keiner',
+    noDeadline: 'Offen',
     targetEqualsStart: 'Zielwert und Startwert dürfen nicht gleich sein',
     deadlineBeforeStart: 'Der Stichtag darf nicht vor dem Beginn liegen',
   },

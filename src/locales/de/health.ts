@@ -16,15 +16,15 @@ export const health: typeof en.health = {
         'Android teilt Gesundheitsdaten über die App Health Connect. Installiere oder aktualisiere sie und komm dann hierher zurück.',
     },
     unsupported: {
-      label: 'Auf diesem Gerät nicht verfügbar',
+      label: 'Auf diesem Handy nicht verfügbar',
       message:
-        '{{platform}} gibt es auf diesem Gerät nicht. Gewicht und Training kannst du selbst eintragen.',
+        '{{platform}} gibt es auf diesem Handy nicht. Gewicht und Training kannst du selbst eintragen.',
     },
     denied: {
       label: 'Kein Zugriff',
       title: 'Kein Zugriff auf Gesundheitsdaten',
       message:
-        'Rundum darf noch nichts lesen. Verbinde es erneut oder erlaube den Zugriff in {{platform}}.',
+        'Rundum darf noch nichts lesen. Stell die Verbindung neu her oder erlaube den Zugriff in {{platform}}.',
     },
     loading: {
       label: 'Wird geladen …',
@@ -99,14 +99,14 @@ export const health: typeof en.health = {
   body: {
     percent: '{{text}}\u00a0%',
     trend: 'Trend\u00a0{{value}}',
-    start: 'Anfang',
+    start: 'Startwert',
     change: 'Veränderung',
     current: 'Aktuell',
-    end: 'Ende',
+    end: 'Endwert',
     average: 'Durchschnitt',
     range: 'Spanne',
     noReading: 'Noch kein Wert',
-    chartSummary: '{{name}}, {{range}}. Von {{start}} auf {{end}}.',
+    chartSummary: '{{name}}, {{range}}: von {{start}} auf {{end}}.',
   },
   weight: { add: 'Gewicht eintragen', edit: 'Gewicht bearbeiten' },
   workout: {
@@ -117,9 +117,9 @@ export const health: typeof en.health = {
     duration: 'Dauer in Minuten',
     energy: 'Energie (optional)',
     byType: 'Nach Sportart',
-    none: 'Keine Einheiten',
-    count_one: '{{count}} Einheit',
-    count_other: '{{count}} Einheiten',
+    none: 'Kein Training',
+    count_one: '{{count}} Training',
+    count_other: '{{count}} Trainings',
   },
   workoutTypes: {
     running: 'Laufen',

@@ -28,7 +28,7 @@ export const metrics: typeof en.metrics = {
   targetReached: 'Ziel erreicht',
   overTarget: '{{difference}} über dem Ziel',
   underTarget: '{{difference}} unter dem Ziel',
-  chartSummary: '{{name}}, {{range}}. Tagesschnitt {{average}}, Höchstwert {{highest}}.',
+  chartSummary: '{{name}}, {{range}}: Tagesschnitt {{average}}, Höchstwert {{highest}}.',
   emptyTitle: 'Nichts in diesem Zeitraum',
   emptyMessage: 'Mit den Pfeilen kommst du zu anderen Zeiträumen.',
 };

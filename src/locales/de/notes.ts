@@ -21,9 +21,9 @@ export const notes: typeof en.notes = {
   lock: 'Notizen sperren',
   problems: {
     passcodeMissing: {
-      title: 'Lege einen Gerätecode fest, um Notizen zu nutzen',
+      title: 'Leg einen Gerätecode fest, um Notizen zu nutzen',
       message:
-        'Du entsperrst sie so wie dein Handy. Richte in dessen Einstellungen einen Code ein und komm dann zurück.',
+        'Notizen entsperrst du wie dein Handy. Richte den Code in den Einstellungen deines Handys ein und komm dann zurück.',
     },
     keyMissing: {
       title: 'Der Schlüssel zu deinen Notizen fehlt',

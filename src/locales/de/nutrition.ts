@@ -31,7 +31,7 @@ export const nutrition: typeof en.nutrition = {
   copied_one: '{{count}} Eintrag vom Vortag übernommen',
   copied_other: '{{count}} Einträge vom Vortag übernommen',
   logged: '{{amount}} {{name}} eingetragen',
-  deleted: '{{name}} gelöscht',
+  deleted: '„{{name}}“ gelöscht',
   mostUsed: 'Am häufigsten',
   results: 'Treffer',
   searchLabel: 'Deine Lebensmittel durchsuchen',

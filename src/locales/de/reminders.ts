@@ -2,7 +2,7 @@ import type * as en from '@/locales/en/reminders';
 
 export const reminders: typeof en.reminders = {
   title: 'Erinnerungen',
-  plan: 'Plan',
+  plan: 'Planeinträge',
   planDetail: 'Für Einträge mit Uhrzeit',
   leadTime: 'Wann',
   atStart: 'Zu Beginn',

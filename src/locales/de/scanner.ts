@@ -24,7 +24,7 @@ export const scanner: typeof en.scanner = {
   allow: 'Kamera erlauben',
   notFound: 'Produkt nicht gefunden – gib es selbst ein',
   offline: 'Du bist offline, deshalb wird dieser Barcode nicht nachgeschlagen.',
-  failed: 'Der Katalog antwortet gerade nicht.',
+  failed: 'Die Produktdatenbank antwortet gerade nicht.',
   missingNutrients: 'Zu diesem Produkt fehlen Werte. Du findest sie auf der Verpackung.',
   barcode: 'Barcode {{barcode}}',
   source: 'Quelle: Open Food Facts',

@@ -6,7 +6,7 @@ export const settings: typeof en.settings = {
   appearance: 'Darstellung',
   themes: { system: 'System', light: 'Hell', dark: 'Dunkel' },
   targets: 'Tagesziele',
-  targetsNote: 'Neue Ziele gelten ab heute, nicht rückwirkend.',
+  targetsNote: 'Neue Tagesziele gelten ab heute, nicht rückwirkend.',
   units: 'Einheiten und Währung',
   currency: 'Währung',
   currencyNote: 'Deine Beträge werden nicht umgerechnet. Nur das Währungszeichen ändert sich.',

@@ -15,7 +15,7 @@ export const account = {
     syncedTitle: 'In your backup',
     syncedMessage: 'Plan, food, water, finances, goals, habits and settings',
     localTitle: 'Never sent to the server',
-    localMessage: 'Notes and health values, including those you enter yourself',
+    localMessage: 'Locked notes and all health data, including what you enter yourself',
   },
   form: {
     email: 'Email',
@@ -142,7 +142,7 @@ export const account = {
     addTitle: 'Add this phone’s data',
     addMessage: 'Its entries are added to this account.',
     replaceTitle: 'Start from the account’s data',
-    replaceMessage: 'This phone’s entries are removed. Notes and health values stay.',
+    replaceMessage: 'This phone’s entries are removed. Notes and health data stay.',
     confirmTitle: 'Remove this phone’s entries?',
     confirmMessage: 'What was backed up stays in the account {{previousEmail}}. The rest is lost.',
     confirm: 'Remove and sign in',
@@ -167,7 +167,7 @@ export const account = {
     action: 'Erase all data on this phone',
     title: 'Erase all data on this phone?',
     message:
-      'All entries, notes, health values, reminders and settings are removed from Rundum. This cannot be undone.',
+      'All entries, notes, health data, reminders and settings are removed from Rundum. This cannot be undone.',
     backupStays: 'You are signed out first. Your backup stays in your account.',
     confirm: 'Erase everything',
     done: 'All data has been erased',

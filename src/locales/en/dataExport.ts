@@ -13,8 +13,8 @@ export const dataExport = {
     health: 'Health',
     finance: 'Finance',
     goals: 'Goals and habits',
-    plan: 'Day plans',
-    settings: 'Settings and targets',
+    plan: 'Plan',
+    settings: 'Settings and daily targets',
   },
   healthUnavailable:
     'Values from your health app cannot be read right now and are left out. Your own entries are included.',

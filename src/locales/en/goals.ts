@@ -1,7 +1,7 @@
 export const goals = {
   add: 'Add goal',
   emptyTitle: 'No goals yet',
-  emptyMessage: 'Follow any figure from its start to your target.',
+  emptyMessage: 'Set a start and a target, and see how far you are.',
   start: 'Start',
   target: 'Target',
   deadline: 'Deadline',

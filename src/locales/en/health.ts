@@ -14,9 +14,9 @@ export const health = {
         'Android shares health data through the Health Connect app. Install or update it, then come back here.',
     },
     unsupported: {
-      label: 'Not available on this device',
+      label: 'Not available on this phone',
       message:
-        '{{platform}} is not available on this device. You can log weight and workouts yourself.',
+        '{{platform}} is not available on this phone. You can log weight and workouts yourself.',
     },
     denied: {
       label: 'No access',
@@ -41,7 +41,7 @@ export const health = {
     },
     failed: {
       label: 'Last read failed',
-      message: '{{platform}} could not be read, so your health values may be out of date.',
+      message: '{{platform}} could not be read, so your health data may be out of date.',
     },
     partial: {
       label: 'Partly connected',
@@ -75,7 +75,7 @@ export const health = {
     'Missing a value? To check the access, open Apple Health, tap your picture, then Apps, then Rundum.',
   today: 'today',
   total: 'Total',
-  targetMet: 'Target met',
+  targetMet: 'Target reached',
   dayCount_one: '{{count}} day',
   dayCount_other: '{{count}} days',
   noData: 'No data',

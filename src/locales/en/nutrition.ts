@@ -29,7 +29,7 @@ export const nutrition = {
   copied_one: '{{count}} entry copied from the day before',
   copied_other: '{{count}} entries copied from the day before',
   logged: '{{amount}} of {{name}} added',
-  deleted: '{{name}} deleted',
+  deleted: '“{{name}}” deleted',
   mostUsed: 'Most used',
   results: 'Results',
   searchLabel: 'Search your foods',

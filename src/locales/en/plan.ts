@@ -13,7 +13,7 @@ export const plan = {
   startTime: 'Start',
   anyTime: 'Any time',
   endTime: 'End',
-  openEnd: 'Open',
+  openEnd: 'None',
   plannedFor: '“{{title}}” is planned for {{date}}',
   deleted: '“{{title}}” deleted',
   reorder: 'Reorder plan',

@@ -10,7 +10,7 @@ export const privacy = {
       text: 'The Rundum server stores your email address, a hash of your password, and a copy of your settings, plan, food, water, finances, goals and habits. The connection is encrypted, but whoever runs the server can read that copy. Deleting your account removes all of it.',
     },
     health: {
-      title: 'Health values',
+      title: 'Health data',
       text: 'If you allow it, Rundum reads steps, active energy, workouts, sleep, weight and body fat, only to show them to you. It never changes them and never sends them to the server. The same goes for weights and workouts you enter yourself. Only today’s step count goes to your own Apple Watch. Disconnecting removes what was read.',
     },
     notes: {
@@ -23,7 +23,7 @@ export const privacy = {
     },
     crashReports: {
       title: 'Crash reports',
-      text: 'When something fails, Rundum may send a technical report to the service Sentry. It says where in the app the error occurred, and holds no notes, health values or amounts.',
+      text: 'When something fails, Rundum may send a technical report to the service Sentry. It says where in the app the error occurred, and holds no notes, health data or amounts.',
     },
     control: {
       title: 'You decide',

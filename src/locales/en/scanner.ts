@@ -20,7 +20,7 @@ export const scanner = {
   allow: 'Allow camera',
   notFound: 'Product not found – enter it manually',
   offline: 'You are offline, so this barcode will not be looked up.',
-  failed: 'The catalog is not responding at the moment.',
+  failed: 'The product database is not responding at the moment.',
   missingNutrients: 'Some values are missing for this product. You can find them on the packaging.',
   barcode: 'Barcode {{barcode}}',
   source: 'Source: Open Food Facts',
