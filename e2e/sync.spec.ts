@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-
 import type { Route } from '@playwright/test';
 
 import { createApiClient } from '@/api/client';

@@ -78,6 +78,14 @@ it('joins two streaks when the missed day is corrected in the calendar', async (
   expect(screen.getByRole('button', { name: 'Read, streak 5' })).toBeOnTheScreen();
 });
 
+it('offers no future month for the calendar', async () => {
+  await renderHabitScreen();
+
+  await pressControl('January 2027, Choose date');
+
+  expect(screen.getByRole('radio', { name: 'February 2027' })).toBeDisabled();
+});
+
 it('keeps the streak when the habit becomes daily', async () => {
   await renderHabitScreen();
   await pressControl('More');

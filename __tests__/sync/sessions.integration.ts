@@ -6,8 +6,8 @@ import { planItems } from '@/storage/schema';
 import { eraseMainDatabase } from '@/storage/sync/erase';
 import { linkedAccount } from '@/storage/sync/syncState';
 import { deleteLinkedAccount, signOut } from '@/sync/session';
-
 import { loadToken, removeToken } from '@/sync/token';
+
 import { setFailureMode } from '../../dev/server/devServerApi';
 import { createTestAccount } from '../../dev/server/testAccounts';
 import {

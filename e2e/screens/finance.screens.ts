@@ -22,7 +22,7 @@ defineScreens('finance overview', async ({ app, t, captureScreen }) => {
 
   await app.pressControl(new RegExp(`${t('common.chooseDate')}$`));
   await captureScreen('finance-month-picker');
-  await app.pressControl(t('finance.previousYear'));
+  await app.pressControl(t('common.previousYear'));
   await app.pressControl(/^De[cz]ember 2026$/, 'radio');
   await app.pressControl(new RegExp(`^${t('finance.overview.spentByMonthEnd')}`), 'img');
   await app.pressControl(new RegExp(`^${t('finance.overview.trendTitle')}`), 'img');

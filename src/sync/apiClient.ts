@@ -1,5 +1,6 @@
 import { createApiClient, type ApiClient } from '@/api/client';
 import { UnsentRequestError } from '@/api/failures';
+
 import type { SyncDependencies } from './dependencies';
 
 /** A client whose requests fail at once while the phone is offline, and after `signal` aborts. */

@@ -18,12 +18,7 @@ export function GoalList(): ReactElement {
     return (
       <Card>
         <EmptyState icon="flag" title={t('goals.emptyTitle')} message={t('goals.emptyMessage')}>
-          <PillButton
-            icon="add"
-            label={t('goals.add')}
-            accessibilityLabel={t('goals.add')}
-            onPress={() => openSheet(<GoalSheet />)}
-          />
+          <PillButton icon="add" label={t('goals.add')} onPress={() => openSheet(<GoalSheet />)} />
         </EmptyState>
       </Card>
     );

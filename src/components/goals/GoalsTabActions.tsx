@@ -3,7 +3,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton } from '@/components/ui/IconButton';
-import { MenuSheet, type MenuItem } from '@/components/ui/sheets/MenuSheet';
+import { MenuButton } from '@/components/ui/MenuButton';
+import type { MenuItem } from '@/components/ui/sheets/MenuSheet';
 import { useSheets } from '@/context/sheets';
 
 import { GoalSheet } from './GoalSheet';
@@ -27,12 +28,7 @@ export function GoalsTabActions(): ReactElement {
   ];
   return (
     <>
-      <IconButton
-        icon="ellipsis-horizontal"
-        variant="circle"
-        accessibilityLabel={t('common.more')}
-        onPress={() => openSheet(<MenuSheet title={t('common.more')} items={menuItems} />)}
-      />
+      <MenuButton title={t('common.more')} items={menuItems} />
       <IconButton
         icon="add"
         variant="circle"

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { FieldError } from '@/components/ui/FieldError';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -50,7 +51,7 @@ export function WeekdayField({ value, onChange, error }: FieldProps<number[]>): 
         ))}
       </View>
       <FieldError error={error} />
-      <View className="flex-row flex-wrap gap-x-2">
+      <ChipGroup>
         {WEEKDAY_PRESETS.map(({ name, weekdays }) => (
           <Chip
             key={name}
@@ -59,7 +60,7 @@ export function WeekdayField({ value, onChange, error }: FieldProps<number[]>): 
             onPress={() => onChange([...weekdays])}
           />
         ))}
-      </View>
+      </ChipGroup>
     </View>
   );
 }

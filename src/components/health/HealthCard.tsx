@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
+import { openMetric } from '@/components/metrics/openMetric';
 import { Card } from '@/components/ui/Card';
 import { CardCaption } from '@/components/ui/CardCaption';
 import { Figure } from '@/components/ui/Figure';
@@ -10,15 +10,6 @@ import { Touchable } from '@/components/ui/Touchable';
 import { METRIC_STYLES } from '@/constants/metrics';
 import type { Period } from '@/domain/periods';
 import type { HealthMetric } from '@/hooks/health/useHealthSeries';
-
-const DETAIL_PATHS: Record<HealthMetric, string> = {
-  steps: '/metrics/steps',
-  activeEnergy: '/metrics/active-energy',
-  training: '/metrics/training',
-  sleep: '/metrics/sleep',
-  weight: '/metrics/weight',
-  bodyFat: '/metrics/body-fat',
-};
 
 /** Keeps the card from dimming when a scroll starts on it. */
 const PRESS_DELAY_MS = 120;
@@ -49,8 +40,7 @@ export function HealthCard({
   const name = t(`metrics.names.${metric}`);
 
   function openDetail(): void {
-    const params = { period: period.length, date: period.endDate };
-    router.navigate({ pathname: DETAIL_PATHS[metric], params });
+    openMetric(metric, period.endDate, period.length);
   }
 
   // Screen readers get the caption as the button, so that they still reach the card's content.

@@ -14,6 +14,7 @@ import type { Period } from '@/domain/periods';
 import { formatWithUnit, type MetricSeries } from '@/hooks/metrics/metricSeries';
 import { useFormatter } from '@/hooks/useFormatter';
 
+import { createAverageStatistic } from './createAverageStatistic';
 import { MetricBarChart } from './MetricBarChart';
 
 interface Props {
@@ -60,7 +61,8 @@ export function MetricChartCard({ series, period }: Props): ReactElement {
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const buckets = listBuckets(series, period, today);
   const bucket = buckets.at(selectedIndex ?? buckets.findLastIndex(({ value }) => value !== null));
-  const { average, averagedDayCount, loggedDayCount, highest } = summarizeSeries(series, today);
+  const summary = summarizeSeries(series, today);
+  const { loggedDayCount, highest } = summary;
   const dayCount = countDaysBetween(period.startDate, period.endDate) + 1;
   return (
     <Card className="gap-2">
@@ -74,12 +76,7 @@ export function MetricChartCard({ series, period }: Props): ReactElement {
       />
       <StatisticRow
         statistics={[
-          {
-            label: t('metrics.dailyAverage'),
-            value: formatWithUnit(series, average),
-            detail:
-              average === null ? undefined : t('metrics.averagedDays', { count: averagedDayCount }),
-          },
+          createAverageStatistic(series, summary, t),
           {
             label: t('metrics.daysLogged'),
             value: t('metrics.countOfTotal', { value: loggedDayCount, total: dayCount }),

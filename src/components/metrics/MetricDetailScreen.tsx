@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Screen } from '@/components/navigation/Screen';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { Card } from '@/components/ui/Card';
-import { CardSegment } from '@/components/ui/CardSegment';
+import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { METRIC_STYLES, type Metric } from '@/constants/metrics';
 import type { PeriodSelection } from '@/hooks/metrics/usePeriodSelection';
@@ -40,10 +40,9 @@ export function MetricDetailScreen<Item>({
       header={<ScreenHeader title={t(`metrics.names.${metric}`)}>{actions}</ScreenHeader>}
       isScrollable={false}
     >
-      <FlatList
+      <CardList
         data={items}
         keyExtractor={getKey}
-        contentContainerClassName="px-4 pb-6 pt-1"
         ListHeaderComponent={
           <View className="gap-3 pb-3">
             <PeriodControls {...selection} />
@@ -61,11 +60,7 @@ export function MetricDetailScreen<Item>({
             />
           </Card>
         }
-        renderItem={({ item, index }) => (
-          <CardSegment index={index} count={items.length}>
-            {renderRow(item)}
-          </CardSegment>
-        )}
+        renderRow={renderRow}
       />
     </Screen>
   );

@@ -53,11 +53,7 @@ export function NoteEditor({ id }: { id: string }): ReactElement {
         />
       )}
       {isKeyboardVisible && (
-        <PillButton
-          label={t('common.done')}
-          accessibilityLabel={t('common.done')}
-          onPress={() => Keyboard.dismiss()}
-        />
+        <PillButton label={t('common.done')} onPress={() => Keyboard.dismiss()} />
       )}
     </ScreenHeader>
   );

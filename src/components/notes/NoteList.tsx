@@ -1,10 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList, View } from 'react-native';
 
-import { CardSegment } from '@/components/ui/CardSegment';
+import { CardSectionList } from '@/components/ui/CardSectionList';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Section } from '@/components/ui/Section';
+import { ListHeading } from '@/components/ui/ListHeading';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/context/selectedDate';
 import { groupNotesByPeriod, searchNotes, type Note } from '@/domain/notes';
@@ -29,24 +28,10 @@ export function NoteList({ notes, query }: { notes: Note[]; query: string }): Re
   }
 
   return (
-    <SectionList
+    <CardSectionList
       sections={sections}
-      initialNumToRender={20}
-      stickySectionHeadersEnabled={false}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={{ flexGrow: 1, paddingHorizontal: 16 }}
-      renderSectionHeader={({ section }) => (
-        <View className="pb-2">
-          <Section title={formatPeriod(section.key)} />
-        </View>
-      )}
-      renderSectionFooter={() => <View className="h-3" />}
-      renderItem={({ item, index, section }) => (
-        <CardSegment index={index} count={section.data.length}>
-          <NoteRow note={item} query={query} />
-        </CardSegment>
-      )}
+      renderSectionHeader={({ section }) => <ListHeading title={formatPeriod(section.key)} />}
+      renderRow={(note) => <NoteRow note={note} query={query} />}
       ListEmptyComponent={
         <EmptyState
           size="screen"
@@ -58,7 +43,7 @@ export function NoteList({ notes, query }: { notes: Note[]; query: string }): Re
       }
       ListFooterComponent={
         matches.length > 0 ? (
-          <Text variant="detail" color="muted" className="pb-4 pt-1 text-center">
+          <Text variant="detail" color="muted" className="pt-2 text-center">
             {t('notes.count', { count: matches.length })}
           </Text>
         ) : null

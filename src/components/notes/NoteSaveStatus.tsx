@@ -23,12 +23,7 @@ export function NoteSaveStatus({ savedAt, hasFailed, onRetry }: Props): ReactEle
     return (
       <View className="px-4 py-3">
         <Notice tone="error" message={t('notes.saveFailed')}>
-          <PillButton
-            variant="plain"
-            label={t('common.retry')}
-            accessibilityLabel={t('common.retry')}
-            onPress={onRetry}
-          />
+          <PillButton variant="plain" label={t('common.retry')} onPress={onRetry} />
         </Notice>
       </View>
     );

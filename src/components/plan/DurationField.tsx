@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { TimeField } from '@/components/ui/TimeField';
 import { calculateDurationMin, calculateEndTime } from '@/domain/plan';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -30,7 +31,7 @@ export function DurationField({ startTime, value, onChange }: Props): ReactEleme
         onChange={(endTime) => onChange(calculateDurationMin(startTime, endTime))}
         onClear={() => onChange(null)}
       />
-      <View className="flex-row flex-wrap gap-x-2">
+      <ChipGroup>
         {DURATIONS_MIN.map((durationMin) => (
           <Chip
             key={durationMin}
@@ -39,7 +40,7 @@ export function DurationField({ startTime, value, onChange }: Props): ReactEleme
             onPress={() => onChange(durationMin)}
           />
         ))}
-      </View>
+      </ChipGroup>
     </View>
   );
 }

@@ -47,11 +47,7 @@ export function PlanHeader({ date, items, isReordering, onToggleReordering }: Pr
   if (isReordering) {
     return (
       <CardHeader title={t('plan.title')} subtitle={t('plan.reorderHint')}>
-        <PillButton
-          label={t('common.done')}
-          accessibilityLabel={t('common.done')}
-          onPress={onToggleReordering}
-        />
+        <PillButton label={t('common.done')} onPress={onToggleReordering} />
       </CardHeader>
     );
   }

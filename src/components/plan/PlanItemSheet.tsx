@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { DateField } from '@/components/ui/DateField';
 import { DividedList } from '@/components/ui/DividedList';
 import { FormSheet } from '@/components/ui/sheets/FormSheet';
@@ -29,7 +30,7 @@ function PlanDateField({ value, onChange }: FieldProps<string>): ReactElement {
   return (
     <View>
       <DateField label={t('common.date')} value={value} onChange={onChange} />
-      <View className="flex-row flex-wrap gap-x-2">
+      <ChipGroup>
         {[today, shiftDate(today, 1)].map((date) => (
           <Chip
             key={date}
@@ -38,7 +39,7 @@ function PlanDateField({ value, onChange }: FieldProps<string>): ReactElement {
             onPress={() => onChange(date)}
           />
         ))}
-      </View>
+      </ChipGroup>
     </View>
   );
 }

@@ -18,13 +18,11 @@ export function PermissionNotice({ permission, onRequest }: Props): ReactElement
   if (permission === null || permission === 'granted') return null;
 
   const canPrompt = permission === 'undetermined';
-  const label = t(canPrompt ? 'reminders.allow' : 'common.openSettings');
   return (
     <Notice tone="warning" icon="notifications-off" message={t('reminders.notPermitted')}>
       <PillButton
         variant="plain"
-        label={label}
-        accessibilityLabel={label}
+        label={t(canPrompt ? 'reminders.allow' : 'common.openSettings')}
         onPress={canPrompt ? onRequest : systemUi.openSettings}
       />
     </Notice>

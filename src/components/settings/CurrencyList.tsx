@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 
-import { CardSegment } from '@/components/ui/CardSegment';
+import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
@@ -22,11 +22,10 @@ export function CurrencyList({ query, onSelect }: Props): ReactElement {
   const options = useCurrencyOptions(query);
   const canHaveAmounts = useIsOnboardingComplete();
   return (
-    <FlatList
+    <CardList
       data={options}
       keyExtractor={(option) => option.code}
       initialNumToRender={15}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerClassName="grow px-4 pb-6"
       ListHeaderComponent={
@@ -45,17 +44,15 @@ export function CurrencyList({ query, onSelect }: Props): ReactElement {
           message={t('settings.currencyNoResultsMessage')}
         />
       }
-      renderItem={({ item: { code, name }, index }) => (
-        <CardSegment index={index} count={options.length}>
-          <ListRow
-            title={name}
-            titleColor={code === currency ? 'accent' : 'text'}
-            value={code}
-            valueColor="muted"
-            trailing={code === currency && <Icon name="checkmark" color="accent" />}
-            onPress={() => onSelect(code)}
-          />
-        </CardSegment>
+      renderRow={({ code, name }) => (
+        <ListRow
+          title={name}
+          titleColor={code === currency ? 'accent' : 'text'}
+          value={code}
+          valueColor="muted"
+          trailing={code === currency && <Icon name="checkmark" color="accent" />}
+          onPress={() => onSelect(code)}
+        />
       )}
     />
   );

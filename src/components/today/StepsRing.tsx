@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { useSteps } from '@/hooks/health/useHealthSamples';
 import { useTargets } from '@/hooks/settings/useTargets';
+
 import { RingRow } from './RingRow';
 
 export function StepsRing({ date }: { date: string }): ReactElement {

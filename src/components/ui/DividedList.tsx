@@ -9,7 +9,7 @@ import { View } from 'react-native';
 
 import { Divider } from './Divider';
 
-/** Puts a divider between its children. Long lists use `CardSegment` in a FlatList instead. */
+/** Puts a divider between its children. Long lists use `CardList` instead. */
 export function DividedList({ children }: PropsWithChildren): ReactElement {
   const rows = Children.toArray(children).filter((child) => isValidElement(child));
   return (

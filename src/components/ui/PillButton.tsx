@@ -8,20 +8,22 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface Props {
-  /** Names the object too: "Add to lunch", where `label` is "Add". */
-  accessibilityLabel: string;
+interface BaseProps {
   onPress: () => void;
   label?: string;
+  /** Defaults to `label`. It can name the object too: "Add to lunch", where `label` is "Add". */
+  accessibilityLabel?: string;
   icon?: IconName;
   variant?: ButtonVariant;
 }
 
+type Props = BaseProps & ({ label: string } | { accessibilityLabel: string });
+
 /** The small action in a card's header. */
 export function PillButton({
-  accessibilityLabel,
   onPress,
   label,
+  accessibilityLabel = label ?? '',
   icon,
   variant = 'tinted',
 }: Props): ReactElement {

@@ -1,6 +1,6 @@
 import { groupItems } from '@/domain/collections';
-
 import type { Interval } from '@/domain/dates';
+
 import { sumSamples, type SampleFields } from './samples';
 import { WORKOUT_TYPES, type WorkoutType } from './workoutTypes';
 

@@ -10,10 +10,6 @@ export const finance: typeof en.finance = {
   totals: { income: 'Einnahmen', expense: 'Ausgaben', balance: 'Saldo', stillDue: 'Noch fällig' },
   intervals: { never: 'Nie', weekly: 'Wöchentlich', monthly: 'Monatlich', yearly: 'Jährlich' },
   allCategories: 'Alle Kategorien',
-  allMonths: 'Alle Monate',
-  chooseMonth: 'Monat wählen',
-  previousYear: 'Vorheriges Jahr',
-  nextYear: 'Nächstes Jahr',
   today: {
     addExpense: 'Ausgabe hinzufügen',
     spentToday: 'Heute ausgegeben',

@@ -8,10 +8,6 @@ export const finance = {
   totals: { income: 'Income', expense: 'Expenses', balance: 'Balance', stillDue: 'Still due' },
   intervals: { never: 'Never', weekly: 'Weekly', monthly: 'Monthly', yearly: 'Yearly' },
   allCategories: 'All categories',
-  allMonths: 'All months',
-  chooseMonth: 'Choose month',
-  previousYear: 'Previous year',
-  nextYear: 'Next year',
   today: {
     addExpense: 'Add expense',
     spentToday: 'Spent today',

@@ -3,6 +3,7 @@ import type { ApiClient } from '@/api/client';
 import { findMissingField } from '@/domain/foodForms';
 import { EMPTY_FOOD_DRAFT, type FoodDraft, type RankedFood } from '@/domain/foods';
 import type { Store } from '@/storage/store';
+
 import { findFoodByBarcode } from './foods';
 
 export type CatalogStatus = 'found' | 'incomplete' | 'notFound' | 'offline' | 'failed';

@@ -6,8 +6,8 @@ import { listDifferingSettings, type SettingsComparison } from '@/domain/setting
 import { defineDeviceValue } from '@/storage/deviceState';
 import { foodEntries, waterEntries } from '@/storage/schema';
 import type { Store } from '@/storage/store';
-
 import { ENTRY_TABLES, SETTINGS_TABLES } from '@/storage/syncedTables';
+
 import { adoptAccountSettings, compareSettings, keepPhoneSettings } from './settingsRows';
 
 // A new phone's default settings are newer than the account's, and would win an ordinary merge.

@@ -13,8 +13,8 @@ import { syncQueue } from '@/storage/schema';
 import { findProfile, saveProfile } from '@/storage/settings/profile';
 import { listTargetHistory, saveTargets } from '@/storage/settings/targets';
 import type { Store } from '@/storage/store';
-
 import { SETTINGS_TABLES } from '@/storage/syncedTables';
+
 import { applyServerChanges } from './serverChanges';
 
 function listPayloads<Payload>(changes: readonly Change[], table: SyncTableName): Payload[] {

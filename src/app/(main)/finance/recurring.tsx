@@ -47,12 +47,7 @@ export default function RecurringEntriesScreen(): ReactElement {
           title={t('finance.recurring.emptyTitle')}
           message={t('finance.recurring.emptyMessage')}
         >
-          <PillButton
-            icon="add"
-            label={t('finance.recurring.addTitle')}
-            accessibilityLabel={t('finance.recurring.addTitle')}
-            onPress={openEntrySheet}
-          />
+          <PillButton icon="add" label={t('finance.recurring.addTitle')} onPress={openEntrySheet} />
         </EmptyState>
       )}
       {activeEntries && <RecurringSummaryCard entries={activeEntries} />}

@@ -33,7 +33,6 @@ export default function TransactionsScreen(): ReactElement {
     >
       <PillButton
         label={t('finance.transactions.clearFilter')}
-        accessibilityLabel={t('finance.transactions.clearFilter')}
         onPress={() => setFilter(EMPTY_FILTER)}
       />
     </EmptyState>

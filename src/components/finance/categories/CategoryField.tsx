@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { FieldError } from '@/components/ui/FieldError';
 import { useSheets } from '@/context/sheets';
 import type { TransactionKind } from '@/domain/transactions';
@@ -17,16 +18,15 @@ import { CategorySheet } from './CategorySheet';
 const CHIP_COUNT = 5;
 const COMPACT_CHIP_COUNT = 3;
 
-function CategoryChip({ id, value, onChange }: FieldProps<string> & { id: string }): ReactElement {
+interface CategoryChipProps {
+  id: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function CategoryChip({ id, ...chipProps }: CategoryChipProps): ReactElement {
   const { category, name } = useCategory(id);
-  return (
-    <Chip
-      label={name}
-      icon={getCategoryIcon(category)}
-      isSelected={id === value}
-      onPress={() => onChange(id)}
-    />
-  );
+  return <Chip label={name} icon={getCategoryIcon(category)} {...chipProps} />;
 }
 
 interface Props extends FieldProps<string> {
@@ -62,16 +62,11 @@ export function CategoryField({ kind, value, onChange, error }: Props): ReactEle
 
   return (
     <View>
-      <View
-        role="radiogroup"
-        accessibilityLabel={t('finance.category')}
-        className="flex-row flex-wrap gap-x-1.5"
-      >
+      <ChipGroup accessibilityLabel={t('finance.category')} onPressMore={openMenu}>
         {chipIds.map((id) => (
-          <CategoryChip key={id} id={id} value={value} onChange={onChange} />
+          <CategoryChip key={id} id={id} isSelected={id === value} onPress={() => onChange(id)} />
         ))}
-        <Chip label={t('common.more')} onPress={openMenu} />
-      </View>
+      </ChipGroup>
       <FieldError error={error} />
     </View>
   );

@@ -37,7 +37,6 @@ export function AddTransactionButton({ month, variant }: Props): ReactElement {
     <PillButton
       icon="add"
       label={t('finance.transactions.addTitle')}
-      accessibilityLabel={t('finance.transactions.addTitle')}
       onPress={openTransactionSheet}
     />
   );

@@ -66,9 +66,7 @@ export function TransactionFilterBar({ filter, onChange }: Props): ReactElement 
         <Chip
           icon="calendar-outline"
           label={
-            filter.month
-              ? formatDatePart(filter.month, 'shortMonthAndYear')
-              : t('finance.allMonths')
+            filter.month ? formatDatePart(filter.month, 'shortMonthAndYear') : t('common.allMonths')
           }
           isHighlighted={filter.month !== null}
           onPress={openMonthSheet}

@@ -2,10 +2,9 @@ import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, View } from 'react-native';
 
-import { CardSegment } from '@/components/ui/CardSegment';
+import { CardSectionList } from '@/components/ui/CardSectionList';
 import { Figure } from '@/components/ui/Figure';
 import { Text } from '@/components/ui/Text';
-import { SCREEN_PADDING } from '@/constants/layout';
 import type { Transaction, TransactionDay } from '@/domain/transactions';
 import type { TransactionFilter } from '@/domain/transactionSearch';
 import { useTransactionSearch } from '@/hooks/finance/useTransactionSearch';
@@ -16,7 +15,7 @@ import { TransactionRow } from './TransactionRow';
 function DayHeader({ day }: { day: TransactionDay }): ReactElement {
   const { formatRelativeDate, formatSignedMoney } = useFormatter();
   return (
-    <View accessible role="heading" className="flex-row items-baseline gap-3 px-4 pb-2 pt-4">
+    <View accessible role="heading" className="flex-row items-baseline gap-3 px-4 py-2">
       <Text variant="caption" color="muted" className="flex-1">
         {formatRelativeDate(day.date, 'medium')}
       </Text>
@@ -48,20 +47,15 @@ export function TransactionList({ filter, emptyState }: Props): ReactElement {
   }, [filter]);
 
   return (
-    <SectionList
+    <CardSectionList
       ref={listRef}
       sections={sections}
       keyExtractor={(transaction) => transaction.id}
-      stickySectionHeadersEnabled={false}
-      initialNumToRender={20}
       windowSize={7}
       onEndReached={loadMore}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={{ flexGrow: 1, paddingHorizontal: SCREEN_PADDING, paddingBottom: 24 }}
       ListHeaderComponent={
         totals && days.length > 0 ? (
-          <View accessible className="px-4 pt-2">
+          <View accessible className="px-4 py-2">
             <Figure
               value={formatSignedMoney(totals.incomeCents - totals.expenseCents)}
               description={t('finance.transactions.count', { count: totals.transactionCount })}
@@ -71,11 +65,7 @@ export function TransactionList({ filter, emptyState }: Props): ReactElement {
       }
       ListEmptyComponent={emptyState}
       renderSectionHeader={({ section }) => <DayHeader day={section.day} />}
-      renderItem={({ item, index, section }) => (
-        <CardSegment index={index} count={section.data.length}>
-          <TransactionRow transaction={item} />
-        </CardSegment>
-      )}
+      renderRow={(transaction) => <TransactionRow transaction={transaction} />}
     />
   );
 }

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { goBack } from '@/components/navigation/goBack';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
-import { IconButton } from '@/components/ui/IconButton';
+import { MenuButton } from '@/components/ui/MenuButton';
 import { ConfirmSheet } from '@/components/ui/sheets/ConfirmSheet';
-import { MenuSheet, type MenuItem } from '@/components/ui/sheets/MenuSheet';
+import type { MenuItem } from '@/components/ui/sheets/MenuSheet';
 import { useSheets } from '@/context/sheets';
 import type { ArchivableItem, ArchiveActions } from '@/hooks/goals/useArchiveActions';
 
@@ -67,12 +67,7 @@ export function ArchivableItemHeader({
 
   return (
     <ScreenHeader title={item.title}>
-      <IconButton
-        icon="ellipsis-horizontal"
-        variant="circle"
-        accessibilityLabel={t('common.more')}
-        onPress={() => openSheet(<MenuSheet title={item.title} items={menuItems} />)}
-      />
+      <MenuButton title={item.title} items={menuItems} />
     </ScreenHeader>
   );
 }

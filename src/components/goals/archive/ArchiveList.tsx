@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList, View } from 'react-native';
 
-import { CardSegment } from '@/components/ui/CardSegment';
+import { CardSectionList } from '@/components/ui/CardSectionList';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Section } from '@/components/ui/Section';
-import { SCREEN_PADDING } from '@/constants/layout';
+import { ListHeading } from '@/components/ui/ListHeading';
 import type { Goal } from '@/domain/goals';
 import type { Habit } from '@/domain/habits';
 import { useGoals } from '@/hooks/goals/useGoals';
@@ -20,25 +18,13 @@ export function ArchiveList(): ReactElement {
     { key: 'habits', title: t('habits.title'), data: useHabits('archived').toReversed() },
   ];
   return (
-    <SectionList<Goal | Habit, { title: string }>
+    <CardSectionList<Goal | Habit, { title: string }>
       sections={sections.filter(({ data }) => data.length > 0)}
       keyExtractor={(item) => item.id}
-      stickySectionHeadersEnabled={false}
-      contentContainerStyle={{ flexGrow: 1, paddingHorizontal: SCREEN_PADDING, paddingBottom: 24 }}
-      renderSectionHeader={({ section }) => (
-        <View className="py-2">
-          <Section title={section.title} />
-        </View>
-      )}
-      renderItem={({ item, index, section }) => (
-        <CardSegment index={index} count={section.data.length}>
-          {'schedules' in item ? (
-            <ArchivedHabitRow habit={item} />
-          ) : (
-            <ArchivedGoalRow goal={item} />
-          )}
-        </CardSegment>
-      )}
+      renderSectionHeader={({ section }) => <ListHeading title={section.title} />}
+      renderRow={(item) =>
+        'schedules' in item ? <ArchivedHabitRow habit={item} /> : <ArchivedGoalRow goal={item} />
+      }
       ListEmptyComponent={
         <EmptyState
           size="screen"

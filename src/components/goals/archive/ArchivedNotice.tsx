@@ -6,10 +6,9 @@ import { PillButton } from '@/components/ui/PillButton';
 
 export function ArchivedNotice({ onRestore }: { onRestore: () => void }): ReactElement {
   const { t } = useTranslation();
-  const label = t('goals.archive.restore');
   return (
     <Notice icon="archive" message={t('goals.archive.notice')}>
-      <PillButton variant="plain" label={label} accessibilityLabel={label} onPress={onRestore} />
+      <PillButton variant="plain" label={t('goals.archive.restore')} onPress={onRestore} />
     </Notice>
   );
 }

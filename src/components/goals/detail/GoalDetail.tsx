@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ArchivableItemHeader } from '@/components/goals/archive/ArchivableItemHeader';
 import { ArchivedNotice } from '@/components/goals/archive/ArchivedNotice';
@@ -9,9 +9,9 @@ import { GoalSheet } from '@/components/goals/GoalSheet';
 import { Screen } from '@/components/navigation/Screen';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { CardSegment } from '@/components/ui/CardSegment';
+import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Section } from '@/components/ui/Section';
+import { ListHeading } from '@/components/ui/ListHeading';
 import { useSheets } from '@/context/sheets';
 import type { Goal } from '@/domain/goals';
 import { useGoalEntries } from '@/hooks/goals/useGoalEntries';
@@ -44,16 +44,15 @@ export function GoalDetail({ goal }: { goal: Goal }): ReactElement {
         />
       }
     >
-      <FlatList
+      <CardList
         data={entries.toReversed()}
         keyExtractor={(entry) => entry.id}
-        contentContainerClassName="px-4 pb-6 pt-1"
         ListHeaderComponent={
-          <View className="gap-3 pb-2">
+          <View className="gap-3">
             {isArchived && <ArchivedNotice onRestore={() => actions.setArchived(goal, false)} />}
             <GoalSummaryCard goal={goal} entries={entries} />
             <GoalChartCard goal={goal} entries={entries} />
-            <Section title={t('goals.detail.entries')} />
+            <ListHeading title={t('goals.detail.entries')} />
           </View>
         }
         ListEmptyComponent={
@@ -65,11 +64,7 @@ export function GoalDetail({ goal }: { goal: Goal }): ReactElement {
             />
           </Card>
         }
-        renderItem={({ item, index }) => (
-          <CardSegment index={index} count={entries.length}>
-            <GoalEntryRow goal={goal} entry={item} />
-          </CardSegment>
-        )}
+        renderRow={(entry) => <GoalEntryRow goal={goal} entry={entry} />}
       />
     </Screen>
   );

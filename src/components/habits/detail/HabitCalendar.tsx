@@ -4,16 +4,13 @@ import { View } from 'react-native';
 
 import { DAY_STYLES } from '@/components/habits/DayCircle';
 import { HabitDayButton } from '@/components/habits/HabitDayButton';
-import { PeriodBar } from '@/components/navigation/PeriodBar';
+import { MonthBar } from '@/components/navigation/MonthBar';
 import { Card } from '@/components/ui/Card';
 import { MonthCalendar } from '@/components/ui/MonthCalendar';
-import { DateSheet } from '@/components/ui/sheets/DateTimeSheet';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/context/selectedDate';
-import { useSheets } from '@/context/sheets';
-import { getMonth, getMonthRange, shiftMonth } from '@/domain/dates';
+import { getMonth } from '@/domain/dates';
 import type { Habit } from '@/domain/habits';
-import { useFormatter } from '@/hooks/useFormatter';
 import { useIsCompact } from '@/hooks/useIsCompact';
 
 const LEGEND_STATES = ['done', 'due', 'extra'] as const;
@@ -41,33 +38,13 @@ interface Props {
 
 export function HabitCalendar({ habit, doneDates }: Props): ReactElement {
   const { t } = useTranslation();
-  const { formatDatePart } = useFormatter();
-  const { openSheet } = useSheets();
-  const today = useToday();
-  const currentMonth = getMonth(today);
+  const currentMonth = getMonth(useToday());
   const [month, setMonth] = useState(currentMonth);
   // At 320 pt, seven 44 pt targets need most of the screen's padding.
   const widthClass = useIsCompact() ? '-mx-3' : 'px-2';
   return (
     <>
-      <PeriodBar
-        label={formatDatePart(month, 'monthAndYear')}
-        previousLabel={t('common.previousMonth')}
-        nextLabel={t('common.nextMonth')}
-        isNextDisabled={month >= currentMonth}
-        onStep={(direction) => setMonth(shiftMonth(month, direction))}
-        onReset={month === currentMonth ? undefined : () => setMonth(currentMonth)}
-        onPressLabel={() =>
-          openSheet(
-            <DateSheet
-              title={t('common.chooseDate')}
-              value={getMonthRange(month).startDate}
-              maxDate={today}
-              onChange={(date) => setMonth(getMonth(date))}
-            />,
-          )
-        }
-      />
+      <MonthBar month={month} maxMonth={currentMonth} onChange={setMonth} />
       <Card padding="none" className={`gap-3 py-4 ${widthClass}`}>
         <MonthCalendar
           month={month}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { HealthCard } from '@/components/health/HealthCard';
+import { createAverageStatistic } from '@/components/metrics/createAverageStatistic';
 import { MetricBarChart } from '@/components/metrics/MetricBarChart';
 import { StatisticRow } from '@/components/ui/StatisticRow';
 import { useToday } from '@/context/selectedDate';
@@ -24,10 +25,8 @@ export function DailyTotalCard({
   const series = useDailyTotalSeries(type, period);
   // Three figures fit a compact row only without their unit.
   const statisticSeries = useIsCompact() ? { ...series, unit: undefined } : series;
-  const { average, averagedDayCount, targetMetDayCount, highest, total } = summarizeSeries(
-    series,
-    today,
-  );
+  const summary = summarizeSeries(series, today);
+  const { targetMetDayCount, highest, total } = summary;
   return (
     <HealthCard
       metric={type}
@@ -40,14 +39,7 @@ export function DailyTotalCard({
           <MetricBarChart series={series} period={period} />
           <StatisticRow
             statistics={[
-              {
-                label: t('metrics.dailyAverage'),
-                value: formatWithUnit(statisticSeries, average),
-                detail:
-                  average === null
-                    ? undefined
-                    : t('metrics.averagedDays', { count: averagedDayCount }),
-              },
+              createAverageStatistic(statisticSeries, summary, t),
               series.getTarget
                 ? {
                     label: t('health.targetMet'),

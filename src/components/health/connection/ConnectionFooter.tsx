@@ -23,12 +23,7 @@ function AccessNotice({ message }: { message: string }): ReactElement {
   const label = t('health.openPlatform', { platform: useHealthPlatformName() });
   return (
     <Notice message={message}>
-      <PillButton
-        variant="plain"
-        label={label}
-        accessibilityLabel={label}
-        onPress={healthSource.openPlatformApp}
-      />
+      <PillButton variant="plain" label={label} onPress={healthSource.openPlatformApp} />
     </Notice>
   );
 }

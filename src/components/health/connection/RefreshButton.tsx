@@ -9,7 +9,5 @@ export function RefreshButton({ label }: { label: string }): ReactElement {
   const { t } = useTranslation();
   const { refreshHealth, isRefreshing } = useRefreshHealth();
   const text = isRefreshing ? t('health.status.loading.label') : label;
-  return (
-    <PillButton variant="plain" label={text} accessibilityLabel={text} onPress={refreshHealth} />
-  );
+  return <PillButton variant="plain" label={text} onPress={refreshHealth} />;
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { MenuSheet } from '@/components/ui/sheets/MenuSheet';
 import { WORKOUT_ICONS } from '@/constants/workouts';
 import { useSheets } from '@/context/sheets';
@@ -26,16 +26,15 @@ export function WorkoutTypeChips({ value, onChange, suggestedTypes }: Props): Re
     onPress: () => onChange(type),
   }));
   return (
-    <View className="flex-row flex-wrap gap-x-2">
+    <ChipGroup
+      accessibilityLabel={t('health.workout.type')}
+      onPressMore={() => openSheet(<MenuSheet title={t('health.workout.type')} items={options} />)}
+    >
       {options
         .filter(({ type }) => chipTypes.has(type))
         .map(({ type, ...chipProps }) => (
           <Chip key={type} {...chipProps} />
         ))}
-      <Chip
-        label={t('common.more')}
-        onPress={() => openSheet(<MenuSheet title={t('health.workout.type')} items={options} />)}
-      />
-    </View>
+    </ChipGroup>
   );
 }

@@ -2,10 +2,10 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
-import { CardSegment } from '@/components/ui/CardSegment';
+import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { ListHeading } from '@/components/ui/ListHeading';
 import { PillButton } from '@/components/ui/PillButton';
-import { Text } from '@/components/ui/Text';
 import { searchFoods, type RankedFood } from '@/domain/foods';
 import type { DatedMeal } from '@/domain/nutrition';
 import { useMealEntries } from '@/hooks/nutrition/useFoodEntries';
@@ -22,7 +22,6 @@ interface SearchProps {
 function EmptyFoodList({ query, onCreateFood }: SearchProps): ReactElement {
   const { t } = useTranslation();
   const state = query ? 'noResults' : 'noFoods';
-  const actionLabel = t(`nutrition.${state}.action`);
   return (
     <View className="grow justify-center">
       <EmptyState
@@ -31,12 +30,7 @@ function EmptyFoodList({ query, onCreateFood }: SearchProps): ReactElement {
         title={t(`nutrition.${state}.title`)}
         message={t(`nutrition.${state}.message`, { query })}
       >
-        <PillButton
-          icon="add"
-          label={actionLabel}
-          accessibilityLabel={actionLabel}
-          onPress={onCreateFood}
-        />
+        <PillButton icon="add" label={t(`nutrition.${state}.action`)} onPress={onCreateFood} />
       </EmptyState>
     </View>
   );
@@ -57,24 +51,17 @@ export function FoodList({
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [query]);
 
-  const caption = (
-    <Text variant="caption" color="muted" role="heading" className="py-2">
-      {t(query ? 'nutrition.results' : 'nutrition.mostUsed')}
-    </Text>
-  );
+  const heading = <ListHeading title={t(query ? 'nutrition.results' : 'nutrition.mostUsed')} />;
   return (
-    <FlatList
+    <CardList
       ref={listRef}
       data={foods}
-      keyboardShouldPersistTaps="handled"
       // The bottom padding lets the last row scroll clear of the search bar and a toast.
       contentContainerClassName="grow px-4 pb-36"
-      ListHeaderComponent={foods.length > 0 ? caption : null}
+      ListHeaderComponent={foods.length > 0 ? heading : null}
       ListEmptyComponent={<EmptyFoodList query={query} onCreateFood={onCreateFood} />}
-      renderItem={({ item: food, index }) => (
-        <CardSegment index={index} count={foods.length}>
-          <FoodRow food={food} isInMeal={loggedFoodIds.has(food.id)} date={date} meal={meal} />
-        </CardSegment>
+      renderRow={(food) => (
+        <FoodRow food={food} isInMeal={loggedFoodIds.has(food.id)} date={date} meal={meal} />
       )}
     />
   );

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Chip } from '@/components/ui/Chip';
+import { ChipGroup } from '@/components/ui/ChipGroup';
 import { useNutrientFormatter } from '@/hooks/nutrition/useNutrientFormatter';
 import { useIsCompact } from '@/hooks/useIsCompact';
 
@@ -20,7 +20,7 @@ export function AmountChips({ amountG, lastAmountG, onSelect }: Props): ReactEle
   const maxChipCount = useIsCompact() ? 3 : 4;
   const options = lastAmountG ? [...new Set([lastAmountG, ...PRESET_AMOUNTS_G])] : PRESET_AMOUNTS_G;
   return (
-    <View role="radiogroup" className="flex-row flex-wrap gap-x-2">
+    <ChipGroup>
       {options.slice(0, maxChipCount).map((option) => {
         const amount = formatGrams(option);
         return (
@@ -32,6 +32,6 @@ export function AmountChips({ amountG, lastAmountG, onSelect }: Props): ReactEle
           />
         );
       })}
-    </View>
+    </ChipGroup>
   );
 }

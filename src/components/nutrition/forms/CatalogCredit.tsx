@@ -4,11 +4,12 @@ import { View } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { FOOD_DATA_LICENCE_URL, FOOD_DATA_URL } from '@/constants/credits';
 import { useServices } from '@/context/services';
 
 const LINKS = [
-  { labelKey: 'scanner.source', url: 'https://world.openfoodfacts.org' },
-  { labelKey: 'scanner.licence', url: 'https://opendatacommons.org/licenses/odbl/1-0/' },
+  { labelKey: 'scanner.source', url: FOOD_DATA_URL },
+  { labelKey: 'scanner.licence', url: FOOD_DATA_LICENCE_URL },
 ] as const;
 
 /** The catalog's licence requires this beside its data. */

@@ -1,10 +1,11 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { PillButton } from '@/components/ui/PillButton';
 import { Text } from '@/components/ui/Text';
 import { useColors } from '@/context/appearance';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 interface Props {
   barcode: string;
@@ -16,7 +17,7 @@ export function LookupProgress({ barcode, onCancel }: Props): ReactElement {
   const { t } = useTranslation();
   const { accent } = useColors();
   const message = t('scanner.lookingUp');
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
   return (
     <View className="min-h-[52px] flex-row items-center gap-3 rounded-control bg-field px-4">
       <ActivityIndicator color={accent} aria-hidden />
@@ -26,12 +27,7 @@ export function LookupProgress({ barcode, onCancel }: Props): ReactElement {
           {barcode}
         </Text>
       </View>
-      <PillButton
-        label={t('common.cancel')}
-        accessibilityLabel={t('common.cancel')}
-        variant="plain"
-        onPress={onCancel}
-      />
+      <PillButton label={t('common.cancel')} variant="plain" onPress={onCancel} />
     </View>
   );
 }

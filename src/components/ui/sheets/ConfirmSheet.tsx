@@ -13,7 +13,6 @@ interface Props extends PropsWithChildren {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
-  variant?: 'danger' | 'primary';
   onConfirm: () => void;
 }
 
@@ -22,7 +21,6 @@ export function ConfirmSheet({
   message,
   confirmLabel,
   cancelLabel,
-  variant = 'danger',
   onConfirm,
   children,
 }: Props): ReactElement {
@@ -39,7 +37,7 @@ export function ConfirmSheet({
       title={title}
       footer={
         <>
-          <Button label={confirmLabel} variant={variant} onPress={handleConfirm} />
+          <Button label={confirmLabel} variant="danger" onPress={handleConfirm} />
           <Button
             label={cancelLabel ?? t('common.cancel')}
             variant="neutral"

@@ -10,17 +10,19 @@ import { useToday } from '@/context/selectedDate';
 import { useCurrentSheet } from '@/context/sheets';
 import { getMonth, shiftMonth } from '@/domain/dates';
 import { useFormatter } from '@/hooks/useFormatter';
+
 import { Sheet } from './Sheet';
 
 interface Props {
   value: string | null;
+  maxMonth?: string;
   onChange: (month: string) => void;
   /** Adds an "All months" button. */
   onClear?: () => void;
 }
 
 /** Picks a month from a grid of one year. */
-export function MonthSheet({ value, onChange, onClear }: Props): ReactElement {
+export function MonthSheet({ value, maxMonth, onChange, onClear }: Props): ReactElement {
   const { t } = useTranslation();
   const { formatDatePart } = useFormatter();
   const { closeSheet } = useCurrentSheet();
@@ -36,11 +38,11 @@ export function MonthSheet({ value, onChange, onClear }: Props): ReactElement {
 
   return (
     <Sheet
-      title={t('finance.chooseMonth')}
+      title={t('common.chooseMonth')}
       footer={
         onClear && (
           <Button
-            label={t('finance.allMonths')}
+            label={t('common.allMonths')}
             variant="tinted"
             onPress={() => selectMonth(null)}
           />
@@ -51,14 +53,14 @@ export function MonthSheet({ value, onChange, onClear }: Props): ReactElement {
         <IconButton
           icon="chevron-back"
           color="accent"
-          accessibilityLabel={t('finance.previousYear')}
+          accessibilityLabel={t('common.previousYear')}
           onPress={() => setYear(year - 1)}
         />
         <Text variant="cardTitle">{year}</Text>
         <IconButton
           icon="chevron-forward"
           color="accent"
-          accessibilityLabel={t('finance.nextYear')}
+          accessibilityLabel={t('common.nextYear')}
           onPress={() => setYear(year + 1)}
         />
       </View>
@@ -73,6 +75,7 @@ export function MonthSheet({ value, onChange, onClear }: Props): ReactElement {
             role="radio"
             aria-checked={month === value}
             accessibilityLabel={formatDatePart(month, 'monthAndYear')}
+            disabled={maxMonth !== undefined && month > maxMonth}
             onPress={() => selectMonth(month)}
             className="w-1/4 p-1"
           >
