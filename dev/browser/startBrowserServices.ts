@@ -51,12 +51,14 @@ function consumeUrlParameter(name: string): string | null {
   return value;
 }
 
-/** Creates the fakes on the browser's storage and applies `?scenario=`, `&now=` and `&api=`. */
+/** Creates the fakes on the browser's storage and applies the URL parameters in dev/README.md. */
 export async function startBrowserServices(): Promise<FakeServices> {
   const scenario = consumeUrlParameter('scenario');
   // A "+" in a UTC offset arrives as a space.
   const now = Date.parse(consumeUrlParameter('now')?.replace(' ', '+') ?? '');
   const apiUrl = consumeUrlParameter('api') ?? values.get('apiUrl') ?? DEFAULT_API_URL;
+  const dayCount = Number(consumeUrlParameter('days')) || undefined;
+  const seed = Number(consumeUrlParameter('seed')) || undefined;
 
   if (isScenario(scenario)) {
     localStorage.clear();
@@ -67,7 +69,7 @@ export async function startBrowserServices(): Promise<FakeServices> {
   const [sqlJs, files] = await Promise.all([initSqlJs({ locateFile: () => wasmUrl }), loadFiles()]);
   const services = createFakeServices({ sqlJs, files, values, apiUrl, locale: getBrowserLocale() });
   if (!Number.isNaN(now)) services.clock.setTime(now);
-  if (isScenario(scenario)) await applyScenario(services, scenario);
+  if (isScenario(scenario)) await applyScenario(services, scenario, { dayCount, seed });
 
   document.addEventListener('visibilitychange', () =>
     services.appState.setStatus(document.hidden ? 'background' : 'active'),

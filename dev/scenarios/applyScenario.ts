@@ -16,12 +16,22 @@ export type Scenario = (typeof SCENARIOS)[number];
 const DAY_COUNTS = { demo: 90, 'ten-years': 3653 };
 const SCENARIO_TARGETS = { ...DEFAULT_TARGETS, proteinTargetG: 120, waterTargetMl: 2500 };
 
+/** Overrides the length and the random values of a scenario's history. */
+export interface HistoryOptions {
+  dayCount?: number;
+  seed?: number;
+}
+
 export function isScenario(value: string | null): value is Scenario {
   return SCENARIOS.some((scenario) => scenario === value);
 }
 
 /** Fills an empty device. The language follows its locale; units are metric and the currency is EUR. */
-export async function applyScenario(services: FakeServices, scenario: Scenario): Promise<void> {
+export async function applyScenario(
+  services: FakeServices,
+  scenario: Scenario,
+  historyOptions: HistoryOptions = {},
+): Promise<void> {
   if (scenario === 'fresh-install') return;
 
   const store = await openStore(services);
@@ -36,12 +46,8 @@ export async function applyScenario(services: FakeServices, scenario: Scenario):
   if (scenario === 'onboarded') return;
 
   const { language } = createDefaultProfile(services.getLocale());
-  seedHistory(store, {
-    language,
-    today: toLocalDate(store.getTime()),
-    dayCount: DAY_COUNTS[scenario],
-    seed: 1,
-  });
-  await connectHealth(services, store, DAY_COUNTS[scenario]);
+  const { dayCount = DAY_COUNTS[scenario], seed = 1 } = historyOptions;
+  seedHistory(store, { language, today: toLocalDate(store.getTime()), dayCount, seed });
+  await connectHealth(services, store, dayCount);
   await seedNotes(services, language);
 }
