@@ -1,13 +1,14 @@
-import { drizzle } from 'drizzle-orm/expo-sqlite';
 import { Paths } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import { DRIZZLE_OPTIONS, type Database, type Databases } from '@/services/databases';
+import type { Database, Databases } from '@/services/databases';
+
+import { createDatabase } from './createDatabase';
 
 async function openDatabase(fileName: string, directoryUri?: string): Promise<Database> {
   const connection = await openDatabaseAsync(fileName, {}, directoryUri);
   await connection.execAsync('PRAGMA journal_mode = WAL');
-  return drizzle(connection, DRIZZLE_OPTIONS);
+  return createDatabase(connection);
 }
 
 export function createDeviceDatabases(): Databases {

@@ -1,13 +1,12 @@
-import { drizzle } from 'drizzle-orm/expo-sqlite';
 import { getRandomBytesAsync } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { openDatabaseAsync } from 'expo-sqlite';
 import { Platform } from 'react-native';
 
-import { DRIZZLE_OPTIONS } from '@/services/databases';
 import type { NotesDatabase } from '@/services/notesDatabase';
 
 import { excludeFromBackup } from '../../../modules/backup-exclusion';
+import { createDatabase } from './createDatabase';
 import { applyKey, encodeKey } from './sqlCipher';
 
 const FILE_NAME = 'notes.db';
@@ -41,7 +40,7 @@ export function createDeviceNotesDatabase(): NotesDatabase {
         if (status !== 'open') return { status };
         await connection.execAsync(JOURNAL_PRAGMAS);
         isOpen = true;
-        return { status, database: drizzle(connection, DRIZZLE_OPTIONS), closeConnection };
+        return { status, database: createDatabase(connection), closeConnection };
       } finally {
         if (!isOpen) await closeConnection();
       }
