@@ -4,6 +4,7 @@ import type { HealthAvailability } from '@/domain/health/status';
 import type { AppServices } from '@/services/appServices';
 import { defineDeviceValue } from '@/storage/deviceState';
 import type { Store } from '@/storage/store';
+import { truncateWriteAheadLog } from '@/storage/writeAheadLog';
 
 import { clearCachedTypes, hasCachedSamples } from './cache';
 import { openHealthCache } from './openHealthCache';
@@ -96,7 +97,10 @@ export function createHealthConnection(
 
   function disconnectPlatform(): void {
     currentRead.abort();
-    if (state.cache) clearCachedTypes(state.cache, HEALTH_TYPES);
+    if (state.cache) {
+      clearCachedTypes(state.cache, HEALTH_TYPES);
+      truncateWriteAheadLog(state.cache);
+    }
     grantedHealthTypes.setValue(store, null);
     updateState({ failureCount: 0 });
   }

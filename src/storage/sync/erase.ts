@@ -5,6 +5,7 @@ import { insertBuiltInCategories } from '@/storage/finance/categories';
 import * as schema from '@/storage/schema';
 import type { Store, Table } from '@/storage/store';
 import { ENTRY_TABLES } from '@/storage/syncedTables';
+import { truncateWriteAheadLog } from '@/storage/writeAheadLog';
 
 /** Writes no tombstones, so that no later sync deletes anything on the server. */
 function clearTables(store: Store, tables: readonly Table[]): void {
@@ -19,6 +20,7 @@ export function eraseMainDatabase(store: Store): void {
   // Without this, SQLite leaves the content of deleted rows in the file.
   store.database.all(sql`pragma secure_delete = on`);
   store.runTransaction(() => clearTables(store, allTables));
+  truncateWriteAheadLog(store);
 }
 
 /** Keeps the settings and everything that is never synced. */
