@@ -5,6 +5,7 @@ import type { ExpoConfig } from 'expo/config';
 
 import { version } from './package.json';
 import englishTexts from './src/locales/en/native.json';
+import { resolveApiUrl } from './src/services/device/apiUrl';
 
 const LIGHT_BACKGROUND = '#F7F8FA';
 const DARK_BACKGROUND = '#1C1C1E';
@@ -30,6 +31,33 @@ const UNUSED_PERMISSIONS = [
   'SYSTEM_ALERT_WINDOW',
 ].map((name) => `android.permission.${name}`);
 
+/** expo-notifications links libraries for push messages, install tracking and launcher badges. */
+const UNUSED_NOTIFICATION_PERMISSIONS = [
+  'com.google.android.c2dm.permission.RECEIVE',
+  'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  'android.permission.READ_APP_BADGE',
+  'com.anddoes.launcher.permission.UPDATE_COUNT',
+  'com.htc.launcher.permission.READ_SETTINGS',
+  'com.htc.launcher.permission.UPDATE_SHORTCUT',
+  'com.huawei.android.launcher.permission.CHANGE_BADGE',
+  'com.huawei.android.launcher.permission.READ_SETTINGS',
+  'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+  'com.majeur.launcher.permission.UPDATE_BADGE',
+  'com.oppo.launcher.permission.READ_SETTINGS',
+  'com.oppo.launcher.permission.WRITE_SETTINGS',
+  'com.sec.android.provider.badge.permission.READ',
+  'com.sec.android.provider.badge.permission.WRITE',
+  'com.sonyericsson.home.permission.BROADCAST_BADGE',
+  'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+  'me.everything.badger.permission.BADGE_COUNT_READ',
+  'me.everything.badger.permission.BADGE_COUNT_WRITE',
+];
+
+// Xcode and Gradle bundle with this command. A release with an invalid URL would crash at launch.
+if (process.argv.includes('export:embed') && process.env.NODE_ENV === 'production') {
+  resolveApiUrl(process.env.EXPO_PUBLIC_API_URL, false);
+}
+
 /** Uploads source maps during a release build, which would fail without Sentry's settings. */
 const sentryPlugins = process.env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : [];
 
@@ -54,7 +82,7 @@ const config: ExpoConfig = {
       backgroundColor: LIGHT_BACKGROUND,
     },
     permissions: HEALTH_PERMISSIONS,
-    blockedPermissions: UNUSED_PERMISSIONS,
+    blockedPermissions: [...UNUSED_PERMISSIONS, ...UNUSED_NOTIFICATION_PERMISSIONS],
   },
   plugins: [
     ['expo-router', { sitemap: false }],
@@ -67,9 +95,13 @@ const config: ExpoConfig = {
         dark: { image: './assets/splash-dark.png', backgroundColor: DARK_BACKGROUND },
       },
     ],
-    ['expo-localization', { supportedLocales: ['en', 'de'] }],
-    // Health Connect needs Android 8.
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    // On a phone in a right-to-left language, the English fallback must not be mirrored.
+    ['expo-localization', { supportedLocales: ['en', 'de'], supportsRTL: false }],
+    // Health Connect needs Android 8, and the iOS 27 SDK needs the scene lifecycle.
+    [
+      'expo-build-properties',
+      { android: { minSdkVersion: 26 }, ios: { enableSceneSupport: true } },
+    ],
     'react-native-health-connect',
     [
       '@kingstinct/react-native-healthkit',
@@ -91,6 +123,7 @@ const config: ExpoConfig = {
     ['expo-notifications', { icon: './assets/notification-icon.png', color: ACCENT }],
     ['expo-sqlite', { useSQLCipher: true }],
     ['expo-local-authentication', { faceIDPermission: usageTexts.NSFaceIDUsageDescription }],
+    './plugins/withAccentColor',
     './plugins/withBackupRules',
     '@bacons/apple-targets',
     ...sentryPlugins,
