@@ -10,7 +10,8 @@ export default function MainLayout(): ReactElement {
   return (
     <>
       <BackgroundTasks />
-      <Stack screenOptions={{ headerShown: false }} />
+      {/* From iOS 26, dragging to the right across a chart would otherwise go back. */}
+      <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
     </>
   );
 }

@@ -1,6 +1,6 @@
 import { useScrollToTop } from 'expo-router';
 import { useRef, type PropsWithChildren, type ReactElement, type ReactNode } from 'react';
-import { View, type ScrollView, type ScrollViewProps } from 'react-native';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { ScrollViewContainer } from 'react-native-reorderable-list';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,14 +13,16 @@ interface Props extends PropsWithChildren, Pick<ScrollViewProps, 'refreshControl
   actions?: ReactNode;
 }
 
-/** One column of cards under a large title. It can hold a `NestedReorderableList`. */
+/** One column of cards under a large title. Without `refreshControl`, it can hold a `NestedReorderableList`. */
 export function TabScreen({ title, actions, refreshControl, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const scrollRef = useRef<ScrollView>(null);
   useScrollToTop(scrollRef);
+  // On Android, the container's scroll gesture would attach to the refresh control's wrapper.
+  const Container = refreshControl ? ScrollView : ScrollViewContainer;
   return (
     <View className="flex-1 bg-background" style={{ paddingTop: insets.top }}>
-      <ScrollViewContainer
+      <Container
         ref={scrollRef}
         refreshControl={refreshControl}
         showsVerticalScrollIndicator={false}
@@ -43,7 +45,7 @@ export function TabScreen({ title, actions, refreshControl, children }: Props): 
           {actions}
         </View>
         {children}
-      </ScrollViewContainer>
+      </Container>
     </View>
   );
 }

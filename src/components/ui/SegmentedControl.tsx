@@ -43,6 +43,8 @@ export function SegmentedControl<Value extends string | number>({
             className={`p-[3px] ${widthClass}`}
           >
             <View
+              // Android drops the radius of a flattened view that later gets a background.
+              collapsable={false}
               className={`grow items-center justify-center rounded-[11px] px-0.5 ${isSelected ? 'bg-selectedSegment' : 'bg-transparent'}`}
               style={isSelected && SHADOWS.control}
             >

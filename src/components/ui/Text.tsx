@@ -37,6 +37,8 @@ export function Text({
         { color: colors[color] },
         weight && { fontFamily: FONT_FAMILIES[weight] },
         isTabular && { fontVariant: ['tabular-nums'] },
+        // With a line height, iOS can shrink text that fits to its minimum size.
+        textProps.adjustsFontSizeToFit && { lineHeight: undefined },
         style,
       ]}
       {...textProps}

@@ -31,6 +31,8 @@ export function FoodFields({
       label: t(`nutrition.${name}`),
       autoFocus: name === focusedField,
       enterKeyHint: 'next',
+      // iOS puts this key above a number pad, and would label it in English.
+      inputAccessoryViewButtonLabel: t('common.continue'),
       submitBehavior: 'submit',
     };
   }
