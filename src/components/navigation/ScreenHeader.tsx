@@ -32,7 +32,7 @@ export function ScreenHeader({ title, onBack, children }: Props): ReactElement {
         accessibilityLabel={t('common.back')}
         onPress={onBack ?? leaveScreen}
       />
-      <View className="flex-1">
+      <View className="flex-1 py-2">
         {title !== undefined && (
           <Text variant="heading" role="heading" numberOfLines={2}>
             {title}

@@ -13,7 +13,7 @@ export interface Statistic {
 /** The labelled figures under a chart. They wrap rather than truncate. */
 export function StatisticRow({ statistics }: { statistics: readonly Statistic[] }): ReactElement {
   return (
-    <View className="flex-row flex-wrap gap-x-2 gap-y-2 border-t border-border pt-3">
+    <View className="flex-row flex-wrap gap-x-4 gap-y-2 border-t border-border pt-3">
       {statistics.map(({ label, value, detail }) => (
         <View key={label} accessible className="max-w-full grow">
           <Text variant="detail" color="muted">
