@@ -1,5 +1,5 @@
 import { revalidateLogic, useForm, useStore, type AnyFormApi } from '@tanstack/react-form';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Schema } from 'yup';
 
@@ -14,6 +14,7 @@ export interface FieldProps<Value> {
 export interface FormStatus {
   hasChanges: boolean;
   isSubmitting: boolean;
+  invalidSubmitCount: number;
   submit: () => void;
 }
 
@@ -40,6 +41,7 @@ export function useValidatedForm<Values extends object, Output>(
   const { defaultValues, schema, onSubmit, onSaved } = options;
   const { t } = useTranslation();
   const isSubmitLocked = useRef(false);
+  const [invalidSubmitCount, setInvalidSubmitCount] = useState(0);
 
   async function submitValues(values: Values): Promise<void> {
     if (isSubmitLocked.current) return;
@@ -58,6 +60,7 @@ export function useValidatedForm<Values extends object, Output>(
     validationLogic: revalidateLogic(),
     validators: { onDynamic: ({ value }) => findFieldMessages(schema, value) },
     onSubmit: ({ value }) => submitValues(value),
+    onSubmitInvalid: () => setInvalidSubmitCount((count) => count + 1),
   });
   const values = useStore(form.store, (state) => state.values);
   const isSubmitting = useStore(form.store, (state) => state.isSubmitting);
@@ -74,6 +77,7 @@ export function useValidatedForm<Values extends object, Output>(
   return {
     values,
     isSubmitting,
+    invalidSubmitCount,
     hasChanges: JSON.stringify(values) !== JSON.stringify(defaultValues),
     submit: () => void form.handleSubmit(),
     setValue,

@@ -1,7 +1,9 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { FormScrollView } from '@/components/ui/FormScrollView';
 
 interface Props extends PropsWithChildren {
   /** Usually a `ScreenHeader`. */
@@ -23,12 +25,9 @@ export function Screen({ header, footer, isScrollable = true, children }: Props)
       {header}
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="grow gap-3 px-4 pb-6 pt-1"
-          >
+          <FormScrollView isFullHeight contentClassName="gap-3 px-4 pb-6 pt-1">
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View className="flex-1">{children}</View>
         )}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MetricRing } from '@/components/charts/MetricRing';
 import { TargetInputs } from '@/components/settings/TargetInputs';
 import { Button } from '@/components/ui/Button';
+import { ScrollToFirstError } from '@/components/ui/ScrollToFirstError';
 import { DiscardSheet } from '@/components/ui/sheets/DiscardSheet';
 import { useSheets } from '@/context/sheets';
 import { FIRST_EFFECTIVE_DATE } from '@/domain/targets';
@@ -36,6 +37,7 @@ export function TargetsStep(step: StepProps): ReactElement {
         <MetricRing metric="steps" progress={0.8} size={68} />
       </StepHeading>
       <TargetInputs form={form} />
+      <ScrollToFirstError form={form} />
     </OnboardingStep>
   );
 }

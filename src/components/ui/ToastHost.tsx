@@ -1,13 +1,13 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SCREEN_PADDING, SHADOWS, TAB_BAR_HEIGHT } from '@/constants/layout';
 import { useSheetEntries } from '@/context/sheets';
 import { useShowToast, useVisibleToast } from '@/context/toast';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -20,7 +20,7 @@ export function ToastHost(): ReactElement | null {
   const toast = useVisibleToast();
   const showToast = useShowToast();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => state.height);
+  const keyboardHeight = useKeyboardHeight();
   const isSheetOpen = useSheetEntries().some((entry) => !entry.isClosing);
 
   useEffect(() => {

@@ -4,6 +4,7 @@ import { FailureNotice } from '@/components/account/FailureNotice';
 import { Screen } from '@/components/navigation/Screen';
 import { ScreenHeader } from '@/components/navigation/ScreenHeader';
 import { Button } from '@/components/ui/Button';
+import { ScrollToFirstError } from '@/components/ui/ScrollToFirstError';
 import { Text } from '@/components/ui/Text';
 import type { FormStatus } from '@/hooks/useValidatedForm';
 
@@ -29,6 +30,7 @@ export function AuthScreen({ title, message, submitLabel, form, children }: Prop
         {message}
       </Text>
       {children}
+      <ScrollToFirstError form={form} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 
 import { FormSheet } from '@/components/ui/sheets/FormSheet';
 import { Text } from '@/components/ui/Text';
@@ -56,12 +56,6 @@ export function NewFoodSheet({ draft, notice, onLogged, ...datedMeal }: Props): 
     },
   });
 
-  function submitForm(): void {
-    // Only part of this form fits above the keyboard, so an error could be out of view.
-    Keyboard.dismiss();
-    form.submit();
-  }
-
   const foodFields = (
     <FoodFields
       getFieldProps={form.getFieldProps}
@@ -73,7 +67,7 @@ export function NewFoodSheet({ draft, notice, onLogged, ...datedMeal }: Props): 
     <FormSheet
       title={source === 'lookup' ? draft.name : t('nutrition.newFood')}
       subtitle={barcode ? t('scanner.barcode', { barcode }) : undefined}
-      form={{ ...form, submit: submitForm }}
+      form={form}
       submitLabel={t(`nutrition.addTo.${form.values.meal}`)}
     >
       {notice}
@@ -92,7 +86,7 @@ export function NewFoodSheet({ draft, notice, onLogged, ...datedMeal }: Props): 
         nutrientsPer100={parseNutrientsPer100(form.values, language)}
         autoFocus={!missingField}
         amountRef={amountRef}
-        onSubmit={submitForm}
+        onSubmit={form.submit}
       />
       {!missingField && foodFields}
       {source === 'lookup' && <CatalogCredit />}

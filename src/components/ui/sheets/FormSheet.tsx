@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { ScrollToFirstError } from '@/components/ui/ScrollToFirstError';
 import { useCurrentSheet, useSheets } from '@/context/sheets';
 import type { FormStatus } from '@/hooks/useValidatedForm';
 
@@ -18,7 +19,13 @@ interface Props extends Pick<SheetProps, 'title' | 'subtitle' | 'children'> {
 }
 
 /** A sheet with a Save button. It asks before it discards what was typed. */
-export function FormSheet({ form, submitLabel, onDelete, ...sheetProps }: Props): ReactElement {
+export function FormSheet({
+  form,
+  submitLabel,
+  onDelete,
+  children,
+  ...sheetProps
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { openSheet } = useSheets();
   const { closeSheet } = useCurrentSheet();
@@ -49,6 +56,9 @@ export function FormSheet({ form, submitLabel, onDelete, ...sheetProps }: Props)
           />
         </View>
       }
-    />
+    >
+      {children}
+      <ScrollToFirstError form={form} />
+    </Sheet>
   );
 }

@@ -7,16 +7,16 @@ import {
   type ReactNode,
 } from 'react';
 import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSharedValue } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FormScrollView } from '@/components/ui/FormScrollView';
 import { SCREEN_PADDING, SHEET_ANIMATION_MS } from '@/constants/layout';
 import { useCurrentSheet } from '@/context/sheets';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
 
-import { SheetContent } from './SheetContent';
 import { SheetBackdrop, SheetBackground, SheetHandle, SheetHeader } from './SheetParts';
 
 const MIN_TOP_GAP = 32;
@@ -41,7 +41,7 @@ export function Sheet({
 }: SheetProps): ReactElement {
   const { isClosing, closeSheet } = useCurrentSheet();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => state.height);
+  const keyboardHeight = useKeyboardHeight();
   const { height, onLayout } = useLayoutSize();
   const animatedIndex = useSharedValue(-1);
   const sheetRef = useRef<BottomSheet>(null);
@@ -76,7 +76,7 @@ export function Sheet({
         <BottomSheetView>
           <View role="dialog" aria-modal aria-label={title} style={contentStyle}>
             <SheetHeader title={title} subtitle={subtitle} onClose={requestClose} />
-            <SheetContent>{children}</SheetContent>
+            <FormScrollView contentClassName="gap-3 px-4 py-1">{children}</FormScrollView>
             {footer !== undefined && <View className="gap-2 px-4 pt-3">{footer}</View>}
           </View>
         </BottomSheetView>
