@@ -36,3 +36,6 @@ export const TEXT_STYLES = {
 export type TextVariant = keyof typeof TEXT_STYLES;
 
 export const MAX_FONT_SCALE = 2;
+
+/** For a title that does not scroll away, and so takes its height from the content. */
+export const MAX_HEADER_FONT_SCALE = 1.2;

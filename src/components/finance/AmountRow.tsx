@@ -1,12 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import type { IconName } from '@/constants/icons';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
-/** At the default text size. */
 const MIN_TITLE_WIDTH = 92;
 
 export interface AmountRowProps {
@@ -24,7 +24,7 @@ export interface AmountRowProps {
 /** Unlike the value of a `ListRow`, a long amount never breaks: it moves under the title. */
 export function AmountRow(props: AmountRowProps): ReactElement {
   const { leading, title, subtitle, amount, isIncome = false, marker, onPress } = props;
-  const { fontScale } = useWindowDimensions();
+  const titleBasis = useHasLargeText() ? 'auto' : MIN_TITLE_WIDTH;
   const detail = subtitle || marker?.label;
   return (
     <Touchable
@@ -35,7 +35,7 @@ export function AmountRow(props: AmountRowProps): ReactElement {
       {leading}
       <View className="flex-1">
         <View className="flex-row flex-wrap gap-x-3">
-          <View className="grow" style={{ flexBasis: MIN_TITLE_WIDTH * fontScale }}>
+          <View className="max-w-full grow" style={{ flexBasis: titleBasis }}>
             <Text numberOfLines={2}>{title}</Text>
           </View>
           <Text

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { MAX_HEADER_FONT_SCALE } from '@/constants/typography';
 import { useIsOnboardingComplete } from '@/hooks/onboarding/useOnboarding';
 
 import { goBack } from './goBack';
@@ -34,7 +35,12 @@ export function ScreenHeader({ title, onBack, children }: Props): ReactElement {
       />
       <View className="flex-1 py-2">
         {title !== undefined && (
-          <Text variant="heading" role="heading" numberOfLines={2}>
+          <Text
+            variant="heading"
+            role="heading"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          >
             {title}
           </Text>
         )}

@@ -16,7 +16,7 @@ export function FieldError({ error }: { error: string | undefined }): ReactEleme
   return (
     <View ref={formScroll?.registerError} className="flex-row gap-1">
       <Icon name="alert-circle" size={16} color="danger" />
-      <Text variant="detail" color="danger" role="alert" className="shrink">
+      <Text variant="detail" color="danger" role="alert" className="min-w-0 shrink">
         {error}
       </Text>
     </View>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import type { ColorName } from '@/constants/colors';
 import type { IconName } from '@/constants/icons';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -41,26 +42,34 @@ export function ListRow(props: Props): ReactElement {
     hasChevron,
     onPress,
   } = props;
+  // The value then moves under a long title, which would otherwise break within a word.
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
       {leading}
-      <View className="flex-1">
-        <Text color={titleColor} numberOfLines={2}>
-          {title}
-        </Text>
-        {subtitle !== undefined && (
-          <Text variant="detail" color="muted">
-            {subtitle}
+      <View className={`flex-1 flex-row items-center gap-x-3 ${hasLargeText ? 'flex-wrap' : ''}`}>
+        <View className={hasLargeText ? 'max-w-full grow' : 'flex-1'}>
+          <Text color={titleColor} numberOfLines={2}>
+            {title}
+          </Text>
+          {subtitle !== undefined && (
+            <Text variant="detail" color="muted">
+              {subtitle}
+            </Text>
+          )}
+        </View>
+        {valueIcon && <Icon name={valueIcon} size={16} color="muted" />}
+        {value !== undefined && (
+          <Text
+            color={valueColor}
+            isTabular
+            className={hasLargeText ? 'max-w-full' : 'max-w-[60%] text-right'}
+          >
+            {value}
+            {unit !== undefined && <Text variant="detail" color="muted">{` ${unit}`}</Text>}
           </Text>
         )}
       </View>
-      {valueIcon && <Icon name={valueIcon} size={16} color="muted" />}
-      {value !== undefined && (
-        <Text color={valueColor} isTabular className="max-w-[60%] text-right">
-          {value}
-          {unit !== undefined && <Text variant="detail" color="muted">{` ${unit}`}</Text>}
-        </Text>
-      )}
       {trailing}
       {hasChevron && <Icon name="chevron-forward" size={16} color="muted" />}
     </>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { SHADOWS } from '@/constants/layout';
+import { useHasLargeText } from '@/hooks/useHasLargeText';
 import { useIsCompact } from '@/hooks/useIsCompact';
 
 import { Text } from './Text';
@@ -23,8 +24,9 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: Props<Value>): ReactElement {
   const isCompact = useIsCompact();
-  // Equal widths, unless a long label among many needs more than its share.
-  const widthClass = options.length > 3 ? 'flex-auto' : 'flex-1';
+  const hasLargeText = useHasLargeText();
+  // Equal widths, unless a long label may need more than its share.
+  const widthClass = options.length > 3 || hasLargeText ? 'flex-auto' : 'flex-1';
   return (
     <View
       role="radiogroup"

@@ -6,6 +6,7 @@ import Animated, { interpolate, useAnimatedStyle, type SharedValue } from 'react
 
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
+import { MAX_HEADER_FONT_SCALE } from '@/constants/typography';
 
 interface BackdropProps {
   /** −1 when the sheet is closed, 0 when it is open. */
@@ -48,7 +49,12 @@ export function SheetHeader({ title, subtitle, onClose }: HeaderProps): ReactEle
   return (
     <View className="flex-row items-center gap-2 pb-2 pl-4 pr-1.5">
       <View className="flex-1">
-        <Text variant="heading" role="heading" numberOfLines={3}>
+        <Text
+          variant="heading"
+          role="heading"
+          numberOfLines={3}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (
