@@ -9,7 +9,7 @@ import {
 } from 'react';
 
 import { deviceState } from '@/storage/schema';
-import type { Store } from '@/storage/store';
+import { subscribeToTables, type Store } from '@/storage/store';
 import { hasActiveSession } from '@/storage/sync/syncState';
 import { startLiveUpdates } from '@/sync/liveUpdates';
 import { createSyncRunner } from '@/sync/runner';
@@ -28,10 +28,7 @@ export function useSyncClient(): SyncClient {
 
 function useHasActiveSession(store: Store): boolean {
   const subscribe = useCallback(
-    (listener: () => void) =>
-      store.subscribe((changedTables) => {
-        if (changedTables.has(deviceState)) listener();
-      }),
+    (listener: () => void) => subscribeToTables(store, [deviceState], listener),
     [store],
   );
   return useSyncExternalStore(subscribe, () => hasActiveSession(store));

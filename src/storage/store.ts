@@ -1,6 +1,6 @@
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
-import { createEmitter, type Emitter } from '@/domain/emitter';
+import { createEmitter, type Emitter, type Unsubscribe } from '@/domain/emitter';
 import type { Clock } from '@/services/clock';
 import type { Database } from '@/services/databases';
 
@@ -52,4 +52,15 @@ export function createStore(
     markChanged,
     subscribe: changes.subscribe,
   };
+}
+
+/** Calls `listener` after each write to one of `tables`. */
+export function subscribeToTables(
+  store: Store,
+  tables: readonly Table[],
+  listener: () => void,
+): Unsubscribe {
+  return store.subscribe((changedTables) => {
+    if (tables.some((table) => changedTables.has(table))) listener();
+  });
 }

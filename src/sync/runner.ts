@@ -1,5 +1,6 @@
 import { classifyFailure, type RequestFailure } from '@/api/failures';
-import { createEmitter, type Emitter } from '@/domain/emitter';
+import type { Emitter } from '@/domain/emitter';
+import { createObservableState } from '@/domain/observableState';
 import { incrementAttempts } from '@/storage/sync/queue';
 import {
   hasActiveSession,
@@ -51,17 +52,15 @@ const IDLE_STATUS: SyncStatus = {
 
 export function createSyncRunner(dependencies: SyncDependencies): SyncRunner {
   const { store, crashReporter } = dependencies;
-  const statusChanges = createEmitter<SyncStatus>();
-  let status = IDLE_STATUS;
+  const {
+    getState: getStatus,
+    updateState: updateStatus,
+    subscribe,
+  } = createObservableState(IDLE_STATUS);
   let serverCursor = 0;
   let abortController = new AbortController();
   let lastRun = Promise.resolve();
   let hasPendingRun = false;
-
-  function updateStatus(changes: Partial<SyncStatus>): void {
-    status = { ...status, ...changes };
-    statusChanges.emit(status);
-  }
 
   async function exchangeChanges(signal: AbortSignal): Promise<void> {
     const client = createSyncApiClient(dependencies, {
@@ -83,7 +82,7 @@ export function createSyncRunner(dependencies: SyncDependencies): SyncRunner {
 
   function recordFailure(error: unknown): void {
     const failure = classifyFailure(error);
-    updateStatus({ ...IDLE_STATUS, failure, failureCount: status.failureCount + 1 });
+    updateStatus({ ...IDLE_STATUS, failure, failureCount: getStatus().failureCount + 1 });
     if (failure === 'unexpected') crashReporter.reportError(error);
     if (failure === 'unauthorized') setSessionStatus(store, 'expired');
     incrementAttempts(store);
@@ -112,8 +111,8 @@ export function createSyncRunner(dependencies: SyncDependencies): SyncRunner {
   }
 
   return {
-    getStatus: () => status,
-    subscribe: statusChanges.subscribe,
+    getStatus,
+    subscribe,
     runSync,
     cancelSync: async () => {
       abortController.abort();
@@ -124,7 +123,7 @@ export function createSyncRunner(dependencies: SyncDependencies): SyncRunner {
     },
     receiveServerCursor: (cursor) => {
       serverCursor = cursor;
-      if (status.failure || cursor > syncCursor.getValue(store)) void runSync();
+      if (getStatus().failure || cursor > syncCursor.getValue(store)) void runSync();
     },
   };
 }

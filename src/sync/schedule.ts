@@ -1,5 +1,6 @@
 import type { Unsubscribe } from '@/domain/emitter';
 import { getRetryDelayMs } from '@/domain/sync';
+import { subscribeToTables } from '@/storage/store';
 import { SYNCED_TABLES } from '@/storage/syncedTables';
 
 import type { SyncDependencies } from './dependencies';
@@ -33,9 +34,8 @@ export function startSyncSchedule(
   }
 
   const subscriptions = [
-    store.subscribe((changedTables) => {
-      if (isAwaitingRetry(runner.getStatus())) return;
-      if (SYNCED_TABLES.some((table) => changedTables.has(table))) scheduleSync(CHANGE_DEBOUNCE_MS);
+    subscribeToTables(store, SYNCED_TABLES, () => {
+      if (!isAwaitingRetry(runner.getStatus())) scheduleSync(CHANGE_DEBOUNCE_MS);
     }),
     runner.subscribe((status) => {
       if (isAwaitingRetry(status)) scheduleSync(getRetryDelayMs(status.failureCount));

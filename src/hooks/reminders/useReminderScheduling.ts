@@ -9,6 +9,7 @@ import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 import { useFormatter } from '@/hooks/useFormatter';
 import type { AppServices } from '@/services/appServices';
 import { listReminders, REMINDER_TABLES } from '@/storage/reminders/reminders';
+import { subscribeToTables } from '@/storage/store';
 
 async function updateNotifications(
   { notifier, clock, crashReporter }: AppServices,
@@ -49,9 +50,7 @@ export function useReminderScheduling(): void {
   // Unlike a query, a subscription also sees the erasure of all data, which unmounts this hook.
   useEffect(() => {
     enqueueUpdate();
-    return store.subscribe((changedTables) => {
-      if (REMINDER_TABLES.some((table) => changedTables.has(table))) enqueueUpdate();
-    });
+    return subscribeToTables(store, REMINDER_TABLES, enqueueUpdate);
   }, [store, enqueueUpdate]);
   useForegroundEffect(enqueueUpdate);
 }

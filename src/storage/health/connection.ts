@@ -1,6 +1,7 @@
-import { createEmitter, type Emitter } from '@/domain/emitter';
+import type { Emitter } from '@/domain/emitter';
 import { HEALTH_TYPES, type HealthType } from '@/domain/health/samples';
 import type { HealthAvailability } from '@/domain/health/status';
+import { createObservableState } from '@/domain/observableState';
 import type { AppServices } from '@/services/appServices';
 import { defineDeviceValue } from '@/storage/deviceState';
 import type { Store } from '@/storage/store';
@@ -28,7 +29,7 @@ export interface ConnectionState {
 
 export interface HealthConnection {
   getState: () => ConnectionState;
-  subscribe: Emitter['subscribe'];
+  subscribe: Emitter<ConnectionState>['subscribe'];
   /** Resolves when the permission dialog is answered; reading continues in the background. */
   connectPlatform: () => Promise<void>;
   /** Stops any running read and clears the cached platform samples. Manual entries stay. */
@@ -50,18 +51,17 @@ export function createHealthConnection(
   initialCache: Store | null,
 ): HealthConnection {
   const { healthSource: source, crashReporter, clock } = services;
-  const changes = createEmitter();
-  let state: ConnectionState = { cache: initialCache, availability: 'available', failureCount: 0 };
+  const { getState, updateState, subscribe } = createObservableState<ConnectionState>({
+    cache: initialCache,
+    availability: 'available',
+    failureCount: 0,
+  });
   let currentRead = new AbortController();
   let backoffEnd = 0;
 
-  function updateState(stateChanges: Partial<ConnectionState>): void {
-    state = { ...state, ...stateChanges };
-    changes.emit();
-  }
-
   async function readPlatform(signal: AbortSignal): Promise<void> {
     updateState({ availability: await source.getAvailability() });
+    const state = getState();
     const previousTypes = grantedHealthTypes.getValue(store);
     // Samples outlast a disconnect if the cache could not be opened at that time.
     if (previousTypes === null && state.cache && hasCachedSamples(state.cache))
@@ -89,28 +89,30 @@ export function createHealthConnection(
     } catch (error) {
       if (signal.aborted) return;
       crashReporter.reportError(error);
+      const { failureCount } = getState();
       // No delay follows the first failure: HealthKit also fails when the phone locks mid-read.
-      backoffEnd = clock.getTime() + state.failureCount * BACKOFF_STEP_MS;
-      updateState({ failureCount: state.failureCount + 1 });
+      backoffEnd = clock.getTime() + failureCount * BACKOFF_STEP_MS;
+      updateState({ failureCount: failureCount + 1 });
     }
   }
 
   function disconnectPlatform(): void {
     currentRead.abort();
-    if (state.cache) {
-      clearCachedTypes(state.cache, HEALTH_TYPES);
-      truncateWriteAheadLog(state.cache);
+    const { cache } = getState();
+    if (cache) {
+      clearCachedTypes(cache, HEALTH_TYPES);
+      truncateWriteAheadLog(cache);
     }
     grantedHealthTypes.setValue(store, null);
     updateState({ failureCount: 0 });
   }
 
   return {
-    getState: () => state,
-    subscribe: changes.subscribe,
+    getState,
+    subscribe,
     refreshSamples,
     disconnectPlatform,
-    isBackingOff: () => state.failureCount > 0 && clock.getTime() < backoffEnd,
+    isBackingOff: () => getState().failureCount > 0 && clock.getTime() < backoffEnd,
     connectPlatform: async () => {
       await source.requestAccess();
       grantedHealthTypes.setValue(store, await source.listGrantedTypes());

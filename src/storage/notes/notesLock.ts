@@ -1,4 +1,5 @@
-import { createEmitter, type Emitter } from '@/domain/emitter';
+import type { Emitter } from '@/domain/emitter';
+import { createObservableState } from '@/domain/observableState';
 import type { AppServices } from '@/services/appServices';
 import type { AuthenticationPrompt, UnlockMethod } from '@/services/biometricAuthenticator';
 import type { NotesDatabaseProblem } from '@/services/notesDatabase';
@@ -27,7 +28,7 @@ export interface NotesLockState {
 
 export interface NotesLock {
   getState: () => NotesLockState;
-  subscribe: Emitter['subscribe'];
+  subscribe: Emitter<NotesLockState>['subscribe'];
   unlockNotes: (prompt: AuthenticationPrompt) => Promise<void>;
   /** Closes the database and discards the outcome of an attempt that is under way. */
   lockNotes: () => void;
@@ -37,19 +38,17 @@ export interface NotesLock {
 
 export function createNotesLock(services: AppServices): NotesLock {
   const { biometricAuthenticator, crashReporter, screenProtection } = services;
-  const changes = createEmitter();
-  let state: NotesLockState = { status: 'locked', unlockMethod: null, connection: null };
+  const { getState, updateState, subscribe } = createObservableState<NotesLockState>({
+    status: 'locked',
+    unlockMethod: null,
+    connection: null,
+  });
   let attempt = new AbortController();
-
-  function updateState(stateChanges: Partial<NotesLockState>): void {
-    state = { ...state, ...stateChanges };
-    changes.emit();
-  }
 
   function lockNotes(): void {
     attempt.abort();
     attempt = new AbortController();
-    state.connection?.closeConnection().catch(crashReporter.reportError);
+    getState().connection?.closeConnection().catch(crashReporter.reportError);
     updateState({ status: 'locked', connection: null });
   }
 
@@ -70,7 +69,7 @@ export function createNotesLock(services: AppServices): NotesLock {
   }
 
   async function unlockNotes(prompt: AuthenticationPrompt): Promise<void> {
-    if (['authenticating', 'opening', 'open'].includes(state.status)) return;
+    if (['authenticating', 'opening', 'open'].includes(getState().status)) return;
     const { signal } = attempt;
     updateState({ status: 'authenticating' });
     try {
@@ -90,13 +89,14 @@ export function createNotesLock(services: AppServices): NotesLock {
   }
 
   async function resetNotes(): Promise<void> {
-    if (state.status !== 'keyMissing' && state.status !== 'openFailed') return;
+    const { status } = getState();
+    if (status !== 'keyMissing' && status !== 'openFailed') return;
     await openNotes({ shouldErase: true });
   }
 
   return {
-    getState: () => state,
-    subscribe: changes.subscribe,
+    getState,
+    subscribe,
     unlockNotes,
     lockNotes,
     resetNotes,
