@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { addManualSample } from '@/storage/health/manualSamples';
-import { listAllHealthSamples } from '@/storage/health/samples';
+import { manualHealthSamples } from '@/storage/schema';
 import { findProfile, saveProfile } from '@/storage/settings/profile';
 import type { Store } from '@/storage/store';
 
@@ -10,7 +10,7 @@ import { pressControl, renderApp, typeText } from '../support/renderApp';
 
 const WEIGHT_PATH = '/metrics/weight';
 
-const listSamples = (store: Store) => listAllHealthSamples({ store, cache: null });
+const listSamples = (store: Store) => store.database.select().from(manualHealthSamples).all();
 const addWeight = (store: Store) => addManualSample(store, createWeightInput(78.3, '2027-01-21'));
 const selectPounds = (store: Store) =>
   saveProfile(store, { ...findProfile(store)!, unitWeight: 'lb' });

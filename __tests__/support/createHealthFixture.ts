@@ -1,11 +1,11 @@
 import type { HealthType } from '@/domain/health/samples';
 import { openHealthCache } from '@/storage/health/openHealthCache';
-import { listAllHealthSamples } from '@/storage/health/samples';
+import { listHealthSamples } from '@/storage/health/samples';
 import { openStore } from '@/storage/openStore';
 
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { createMemoryDevice } from '../../dev/fakes/FakeDevice';
-import { DEFAULT_NOW } from './createTestStore';
+import { ALL_DATES, DEFAULT_NOW } from './dates';
 
 /** Both databases, and a health platform that holds only what `setDays` gives it. */
 export async function createHealthFixture() {
@@ -20,8 +20,6 @@ export async function createHealthFixture() {
     source,
     setDays: source.dayOverrides.setValue,
     listValues: (type: HealthType) =>
-      listAllHealthSamples(stores)
-        .filter((sample) => sample.type === type)
-        .map((sample) => sample.value),
+      listHealthSamples(stores, type, ALL_DATES).map((sample) => sample.value),
   };
 }

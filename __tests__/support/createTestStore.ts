@@ -1,11 +1,9 @@
 import { openStore } from '@/storage/openStore';
+import { createClock } from '@/services/clock';
 
 import { createFakeDatabases } from '../../dev/fakes/FakeDatabases';
 import { createMemoryDevice } from '../../dev/fakes/FakeDevice';
-import { createClock } from '@/services/clock';
-
-/** Friday, in the tests' zone Europe/Berlin. */
-export const DEFAULT_NOW = '2027-01-22T14:00:00';
+import { DEFAULT_NOW } from './dates';
 
 /** An empty, migrated database on a clock that stands still until `setTime`. */
 export async function createTestStore(now = DEFAULT_NOW) {

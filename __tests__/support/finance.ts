@@ -4,6 +4,8 @@ import { addRecurringEntry, type RecurringEntryInput } from '@/storage/finance/r
 import { addTransaction, listTransactions } from '@/storage/finance/transactions';
 import type { Store } from '@/storage/store';
 
+import { ALL_DATES } from './dates';
+
 export const FOOD_ID = getBuiltInCategoryId('food');
 export const HOUSING_ID = getBuiltInCategoryId('housing');
 export const TRAVEL_ID = getBuiltInCategoryId('travel');
@@ -45,5 +47,5 @@ export function addRent(store: Store, fields: Partial<RecurringEntryInput> = {})
 
 /** Oldest first. */
 export function listAllTransactions(store: Store) {
-  return listTransactions(store, { startDate: '1900-01-01', endDate: '2999-12-31' }).reverse();
+  return listTransactions(store, ALL_DATES).reverse();
 }

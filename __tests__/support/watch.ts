@@ -12,7 +12,7 @@ import type { Store } from '@/storage/store';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { createMemoryDevice, ENGLISH_LOCALE, type FakeDevice } from '../../dev/fakes/FakeDevice';
 import phoneMessage from '../../targets/watch-tests/Fixtures/phone-message.json';
-import { DEFAULT_NOW } from './createTestStore';
+import { DEFAULT_NOW } from './dates';
 
 export const TODAY = '2027-01-22';
 export const PROFILE = createDefaultProfile(ENGLISH_LOCALE);

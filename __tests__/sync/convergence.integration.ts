@@ -7,7 +7,7 @@ import { signOut } from '@/sync/session';
 
 import { setFailureMode } from '../../dev/server/devServerApi';
 import { createTestAccount, type TestAccount } from '../../dev/server/testAccounts';
-import { DEFAULT_NOW } from '../support/createTestStore';
+import { DEFAULT_NOW } from '../support/dates';
 import {
   createSignedInPhone,
   SERVER_URL,

@@ -24,11 +24,6 @@ export const ENGLISH_LOCALE: DeviceLocale = {
   regionCode: 'GB',
   currencyCode: 'EUR',
 };
-export const GERMAN_LOCALE: DeviceLocale = {
-  languageCodes: ['de'],
-  regionCode: 'DE',
-  currencyCode: 'EUR',
-};
 
 /** Has no server unless `overrides` gives an `apiUrl`. */
 export async function createMemoryDevice(overrides?: Partial<FakeDevice>): Promise<FakeDevice> {

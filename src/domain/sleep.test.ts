@@ -1,12 +1,8 @@
 import fc from 'fast-check';
 
+import { createInterval } from '../../__tests__/support/dates';
 import { sumValues } from './numbers';
 import { calculateSleepMinutesByDate, listSleepPeriods } from './sleep';
-
-const createInterval = (start: string, end: string) => ({
-  start: Date.parse(start),
-  end: Date.parse(end),
-});
 
 function calculateMinutes(...intervals: [string, string][]) {
   return Object.fromEntries(

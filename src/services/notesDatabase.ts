@@ -6,7 +6,7 @@ import type { Database } from './databases';
  */
 export type NotesDatabaseProblem = 'cipherMissing' | 'keyMissing';
 
-export interface NotesConnection {
+interface NotesConnection {
   status: 'open';
   database: Database;
   closeConnection: () => Promise<void>;

@@ -51,7 +51,7 @@ function getNextVersion(store: Store, previousRow: SyncedRow | undefined): numbe
   return Math.max(store.getTime(), (previousRow?.updatedAt ?? 0) + 1);
 }
 
-export function hasTombstone(store: Store, table: SyncedTable, id: string): boolean {
+function hasTombstone(store: Store, table: SyncedTable, id: string): boolean {
   const condition = and(eq(tombstones.tableName, getTableName(table)), eq(tombstones.rowId, id));
   return store.database.select().from(tombstones).where(condition).all().length > 0;
 }

@@ -24,7 +24,7 @@ export const GERMAN_TEXTS = {
   'Your day will then appear here.': 'Dann erscheint hier dein Tag.',
 };
 
-export type EnglishText = keyof typeof GERMAN_TEXTS;
+type EnglishText = keyof typeof GERMAN_TEXTS;
 
 export interface WatchTexts {
   getText: (text: EnglishText) => string;

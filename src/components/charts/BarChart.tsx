@@ -41,7 +41,7 @@ function Bar({ baselineY, height, ...rectProps }: BarProps): ReactElement {
   );
 }
 
-export interface BarSeries {
+interface BarSeries {
   color: ColorName;
   /** Null is missing data, drawn as a dot. */
   values: readonly (number | null)[];

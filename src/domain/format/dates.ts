@@ -23,8 +23,8 @@ const DATE_PARTS = {
   shortMonthAndYear: { month: 'short', year: 'numeric' },
 } as const satisfies Record<string, Intl.DateTimeFormatOptions>;
 
-export type DateStyle = keyof typeof DATE_STYLES;
-export type DatePart = keyof typeof DATE_PARTS;
+type DateStyle = keyof typeof DATE_STYLES;
+type DatePart = keyof typeof DATE_PARTS;
 
 export interface DateFormatter {
   /** Adds the year when it is not the current one. */

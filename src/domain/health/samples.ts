@@ -39,7 +39,7 @@ export interface SampleFields extends Interval {
   kcal: number | null;
 }
 
-export interface PlatformSample extends SampleFields {
+interface PlatformSample extends SampleFields {
   isManual: false;
 }
 

@@ -6,6 +6,7 @@ import type { HealthSample, HealthType } from '@/domain/health/samples';
 import { useStoreQuery } from '@/hooks/useStoreQuery';
 import {
   findLatestHealthSample,
+  findSteps,
   HEALTH_SAMPLE_TABLES,
   listHealthSamples,
   type HealthStores,
@@ -38,7 +39,6 @@ export function useLatestHealthSample(type: HealthType, maxDate: string): Health
   );
 }
 
-/** Null when the platform has no steps for `date`. */
 export function useSteps(date: string): number | null {
-  return useHealthSamples('steps', { startDate: date, endDate: date })[0]?.value ?? null;
+  return useHealthQuery(['steps', date], HEALTH_SAMPLE_TABLES, (stores) => findSteps(stores, date));
 }

@@ -4,7 +4,7 @@ import { useServices } from '@/context/services';
 import { useForegroundEffect } from '@/hooks/useForegroundEffect';
 import type { CameraPermission } from '@/services/camera';
 
-export type CameraStatus = CameraPermission | 'checking' | 'unavailable';
+type CameraStatus = CameraPermission | 'checking' | 'unavailable';
 
 export interface CameraAccess {
   status: CameraStatus;

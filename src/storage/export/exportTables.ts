@@ -1,5 +1,5 @@
 import type { ExportArea } from '@/domain/export/formats';
-import { cachedHealthSamples, healthReads } from '@/storage/health/cacheSchema';
+import { cachedHealthSamples } from '@/storage/health/cacheSchema';
 import * as schema from '@/storage/schema';
 import type { Table } from '@/storage/store';
 
@@ -18,6 +18,7 @@ function defineTable<T extends Table>(
   return { area, table, sortKeys: [...sortKeys, 'id'] };
 }
 
+/** A test fails for a table that is neither listed here nor declared internal there. */
 export const EXPORT_TABLES = [
   defineTable('settings', schema.profiles),
   defineTable('settings', schema.dailyTargets, ['effectiveDate']),
@@ -35,13 +36,4 @@ export const EXPORT_TABLES = [
   defineTable('goals', schema.goalEntries, ['goalId', 'date', 'createdAt']),
   defineTable('goals', schema.habits, ['title']),
   defineTable('goals', schema.habitChecks, ['habitId', 'date']),
-];
-
-/** The state of this installation and of its connections. A test fails for a table in neither list. */
-export const INTERNAL_TABLES: Table[] = [
-  schema.deviceState,
-  schema.syncQueue,
-  schema.tombstones,
-  schema.watchReceipts,
-  healthReads,
 ];

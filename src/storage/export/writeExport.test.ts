@@ -1,27 +1,35 @@
-import { getTableName, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import Papa from 'papaparse';
 
 import { getBuiltInCategoryId } from '@/domain/categories';
 import { createI18n } from '@/locales/i18n';
 import { insertBuiltInCategories } from '@/storage/finance/categories';
-import { addTransaction } from '@/storage/finance/transactions';
 import { cachedHealthSamples } from '@/storage/health/cacheSchema';
 import { addManualSample } from '@/storage/health/manualSamples';
 import { openHealthCache } from '@/storage/health/openHealthCache';
 import { openStore } from '@/storage/openStore';
 import { createRow, deleteRow } from '@/storage/rows';
-import { habitChecks, habits, waterEntries } from '@/storage/schema';
+import { habitChecks, habits, transactions, waterEntries } from '@/storage/schema';
 import type { Store } from '@/storage/store';
 
 import { decodeText, readArchive } from '../../../__tests__/support/readExport';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { createMemoryDevice } from '../../../dev/fakes/FakeDevice';
 import { insertRows } from '../../../dev/scenarios/seeding';
-import { EXPORT_TABLES, INTERNAL_TABLES } from './exportTables';
+import { EXPORT_TABLES } from './exportTables';
 import { writeExport, type ExportOptions } from './writeExport';
 
 const DATE = '2027-01-22';
 const NOON = Date.parse(`${DATE}T12:00:00`);
+
+/** The state of this installation and of its connections. */
+const INTERNAL_TABLE_NAMES = [
+  'device_state',
+  'sync_queue',
+  'tombstones',
+  'watch_receipts',
+  'health_reads',
+];
 
 let store: Store;
 let cache: Store;
@@ -60,7 +68,14 @@ function exportCsvRecords(fileName: string, options: Partial<ExportOptions> = {}
 function addExpense(amountCents: number, note: string | null = null, createdAt = NOON) {
   insertBuiltInCategories(store);
   const categoryId = getBuiltInCategoryId('leisure');
-  addTransaction(store, { date: DATE, kind: 'expense', amountCents, categoryId, note, createdAt });
+  const payment = { kind: 'expense', amountCents, categoryId, note } as const;
+  createRow(store, transactions, {
+    ...payment,
+    date: DATE,
+    createdAt,
+    origin: 'phone',
+    recurringId: null,
+  });
 }
 
 /** All in the same millisecond, so that only the id orders them. */
@@ -79,7 +94,7 @@ it('covers every table that is not declared internal', () => {
   const query = sql`select name from sqlite_master where type = 'table' and name not glob '__*'`;
   const storedNames = [store, cache].flatMap(({ database }) => database.values(query).flat());
 
-  const coveredNames = [...Object.keys(exportTables()), ...INTERNAL_TABLES.map(getTableName)];
+  const coveredNames = [...Object.keys(exportTables()), ...INTERNAL_TABLE_NAMES];
 
   expect(coveredNames.sort()).toEqual(storedNames.sort());
 });

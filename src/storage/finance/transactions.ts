@@ -31,13 +31,13 @@ export function listTransactions(
     .all();
 }
 
-/** `origin` defaults to the phone and `createdAt` to now. */
-export function addTransaction(
-  store: Store,
-  input: TransactionInput & Partial<Pick<Transaction, 'origin' | 'createdAt'>>,
-): Transaction {
-  const { origin = 'phone', createdAt = store.getTime() } = input;
-  return createRow(store, transactions, { ...input, origin, createdAt, recurringId: null });
+export function addTransaction(store: Store, input: TransactionInput): Transaction {
+  return createRow(store, transactions, {
+    ...input,
+    createdAt: store.getTime(),
+    origin: 'phone',
+    recurringId: null,
+  });
 }
 
 export function updateTransaction(store: Store, id: string, input: TransactionInput): void {

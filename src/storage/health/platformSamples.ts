@@ -7,7 +7,7 @@ import type {
   SampleFields,
 } from '@/domain/health/samples';
 import { removeDuplicateWorkouts, type Workout } from '@/domain/health/workouts';
-import { listSleepPeriods, type SleepPeriod } from '@/domain/sleep';
+import { calculateSleepMinutesByDate, listSleepPeriods, type SleepPeriod } from '@/domain/sleep';
 import type { BodyReading, DailyTotal, HealthSource } from '@/services/healthSource';
 
 const NO_WORKOUT = { workoutType: null, kcal: null };
@@ -19,8 +19,11 @@ function convertDailyTotal(type: DailyTotalType, { date, value }: DailyTotal): S
   return { ...NO_WORKOUT, ...day, id: `${type}/${date}`, type, date, value: Math.round(value) };
 }
 
-function convertSleepPeriod({ minutes, ...period }: SleepPeriod): SampleFields {
-  return { ...NO_WORKOUT, ...period, id: `sleep/${period.start}`, type: 'sleep', value: minutes };
+/** Gives one sample, because a period counts on one date. */
+function convertSleepPeriod({ asleepIntervals, ...period }: SleepPeriod): SampleFields[] {
+  const fields = { ...NO_WORKOUT, ...period, id: `sleep/${period.start}`, type: 'sleep' } as const;
+  const minutesByDate = calculateSleepMinutesByDate(asleepIntervals);
+  return [...minutesByDate].map(([date, value]) => ({ ...fields, date, value }));
 }
 
 function convertWorkout({ minutes, ...workout }: Workout): SampleFields {
@@ -44,7 +47,9 @@ async function readAndConvert(
       return totals.map((total) => convertDailyTotal(type, total));
     }
     case 'sleep':
-      return listSleepPeriods(await source.readAsleepIntervals(interval)).map(convertSleepPeriod);
+      return listSleepPeriods(await source.readAsleepIntervals(interval)).flatMap(
+        convertSleepPeriod,
+      );
     case 'workout':
       return removeDuplicateWorkouts(await source.readWorkouts(interval)).map(convertWorkout);
     case 'weight':

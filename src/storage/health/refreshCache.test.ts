@@ -1,16 +1,12 @@
 import { HEALTH_TYPES, type HealthType } from '@/domain/health/samples';
 
+import { createInterval } from '../../../__tests__/support/dates';
 import { createWeightInput } from '../../../__tests__/support/healthSamples';
 import { createHealthFixture } from '../../../__tests__/support/createHealthFixture';
 import { addManualSample } from './manualSamples';
 import { refreshHealthCache } from './refreshCache';
 
 const TODAY = '2027-01-22';
-
-const createInterval = (start: string, end: string) => ({
-  start: Date.parse(start),
-  end: Date.parse(end),
-});
 
 async function createFixture() {
   const fixture = await createHealthFixture();

@@ -31,8 +31,8 @@ function defineSampleQuery(
   prepareQuery: (
     database: Database,
     table: SampleTable,
-  ) => { all: (placeholders?: Placeholders) => SampleFields[] },
-): (stores: HealthStores, placeholders?: Placeholders) => HealthSample[] {
+  ) => { all: (placeholders: Placeholders) => SampleFields[] },
+): (stores: HealthStores, placeholders: Placeholders) => HealthSample[] {
   const getCacheQuery = definePreparedQuery((database) =>
     prepareQuery(database, cachedHealthSamples),
   );
@@ -77,8 +77,6 @@ const queryLatest = defineSampleQuery((database, table) =>
     .prepare(),
 );
 
-const queryAll = defineSampleQuery((database, table) => database.select().from(table).prepare());
-
 /** Platform and manual samples, oldest first. */
 export function listHealthSamples(
   stores: HealthStores,
@@ -88,8 +86,10 @@ export function listHealthSamples(
   return queryRange(stores, { type, startDate, endDate });
 }
 
-export function listAllHealthSamples(stores: HealthStores): HealthSample[] {
-  return queryAll(stores);
+/** Null when the platform has no steps for `date`. */
+export function findSteps(stores: HealthStores, date: string): number | null {
+  const [dayTotal] = listHealthSamples(stores, 'steps', { startDate: date, endDate: date });
+  return dayTotal?.value ?? null;
 }
 
 /** The last sample on or before `maxDate`. */

@@ -5,7 +5,7 @@ import { findRow, saveRow } from '@/storage/rows';
 import { profiles } from '@/storage/schema';
 import type { Store } from '@/storage/store';
 
-export const PROFILE_ID = deriveRowId('profile');
+const PROFILE_ID = deriveRowId('profile');
 
 export const isOnboardingComplete = defineDeviceValue('isOnboardingComplete', false);
 

@@ -9,7 +9,7 @@ import { getSymbolName } from '@/domain/watch/symbols';
 import type { PhoneMessage, QuickFood, WatchSummary } from '@/domain/watch/messages';
 import { QUICK_WATER_AMOUNTS_ML } from '@/domain/water';
 import { listMostUsedCategories } from '@/storage/finance/categories';
-import { listHealthSamples, type HealthStores } from '@/storage/health/samples';
+import { findSteps, type HealthStores } from '@/storage/health/samples';
 import { listRankedFoods } from '@/storage/nutrition/foods';
 import { getDayTotals } from '@/storage/nutrition/totals';
 import { findProfile } from '@/storage/settings/profile';
@@ -38,11 +38,6 @@ function getTargets(store: Store, date: string): Targets {
   const targets = findTargets(listTargetHistory(store), date);
   const { kcalTarget, proteinTargetG, waterTargetMl, stepTarget } = targets;
   return { kcalTarget, proteinTargetG, waterTargetMl, stepTarget };
-}
-
-function findSteps(stores: HealthStores, date: string): number | null {
-  const [dayTotal] = listHealthSamples(stores, 'steps', { startDate: date, endDate: date });
-  return dayTotal?.value ?? null;
 }
 
 function createSummary(stores: HealthStores, { localeTag, t }: Localization): WatchSummary | null {
