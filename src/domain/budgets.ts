@@ -15,6 +15,8 @@ export interface Budget extends SyncedRow {
   limitCents: number;
 }
 
+export type BudgetKey = Pick<Budget, 'categoryId' | 'month'>;
+
 export interface BudgetAmounts {
   spentCents: number;
   limitCents: number;
@@ -56,6 +58,13 @@ export function selectEffectiveBudgets(budgets: readonly Budget[], month: string
     .filter((budget) => budget.month === null || budget.month === month)
     .sort(comparePrecedence);
   return [...new Map(candidates.map((budget) => [budget.categoryId, budget])).values()];
+}
+
+/** The one that counts first. There are several when two devices created one before they synced. */
+export function selectBudgetsWithKey(budgets: readonly Budget[], key: BudgetKey): Budget[] {
+  return budgets
+    .filter(({ categoryId, month }) => categoryId === key.categoryId && month === key.month)
+    .sort((a, b) => comparePrecedence(b, a));
 }
 
 /** The share of the month that has elapsed by the end of `today`, 0 to 1. */

@@ -68,6 +68,13 @@ export function shiftMonth(month: string, monthCount: number): string {
   return getMonth(toLocalDate(addMonths(parseISO(month), monthCount)));
 }
 
+/** Oldest first, ending with `lastMonth`. */
+export function listTrailingMonths(lastMonth: string, monthCount: number): string[] {
+  return Array.from({ length: monthCount }, (_, index) =>
+    shiftMonth(lastMonth, index + 1 - monthCount),
+  );
+}
+
 export function getMonthRange(month: string): DateRange {
   return { startDate: `${month}-01`, endDate: toLocalDate(lastDayOfMonth(parseISO(month))) };
 }

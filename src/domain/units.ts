@@ -22,6 +22,11 @@ export function convertToKg(weight: number, unit: WeightUnit): number {
   return unit === 'kg' ? weight : weight * KG_PER_LB;
 }
 
+/** As `convertToKg`, but a weight saved as it was displayed keeps `storedKg` exactly. */
+export function convertEditedWeight(weight: number, unit: WeightUnit, storedKg: number): number {
+  return weight === convertFromKg(storedKg, unit) ? storedKg : convertToKg(weight, unit);
+}
+
 /** As `convertToMl`, but an amount saved as it was displayed keeps `storedMl` exactly. */
 export function convertEditedVolume(amount: number, unit: VolumeUnit, storedMl: number): number {
   return amount === convertFromMl(storedMl, unit) ? storedMl : convertToMl(amount, unit);

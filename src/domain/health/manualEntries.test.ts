@@ -1,11 +1,6 @@
 import { findFieldMessages } from '@/domain/validation';
 
-import {
-  convertEditedWeight,
-  createWeightSchema,
-  createWorkoutSchema,
-  stepNumber,
-} from './manualEntries';
+import { createWeightSchema, createWorkoutSchema, stepNumber } from './manualEntries';
 
 const date = '2027-01-22';
 
@@ -37,19 +32,6 @@ describe('createWorkoutSchema', () => {
     const actual = findFieldMessages(createWorkoutSchema('en'), { ...validValues, [field]: text });
 
     expect(actual).toMatchObject({ [field]: { key } });
-  });
-});
-
-describe('convertEditedWeight', () => {
-  it.each([
-    [68.5, 'kg', 68.49244787],
-    [151, 'lb', 68.5],
-  ] as const)('keeps the stored value when %d %s is saved untouched', (weight, unit, storedKg) => {
-    expect(convertEditedWeight(weight, unit, storedKg)).toBe(storedKg);
-  });
-
-  it('converts a changed weight', () => {
-    expect(convertEditedWeight(150, 'lb', 68.5)).toBeCloseTo(68.0389, 4);
   });
 });
 

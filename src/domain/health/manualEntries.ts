@@ -2,7 +2,7 @@ import { object, string, type ObjectSchema } from 'yup';
 
 import { clampNumber, parseDecimal, roundDecimal } from '@/domain/numbers';
 import type { Language, WeightUnit } from '@/domain/profile';
-import { convertFromKg, convertToKg } from '@/domain/units';
+import { convertFromKg } from '@/domain/units';
 import { createDecimalSchema, createOptionalDecimalSchema } from '@/domain/validation';
 
 import { WORKOUT_TYPES, type WorkoutType } from './workoutTypes';
@@ -39,11 +39,6 @@ export function createWorkoutSchema(
     kcal: createOptionalDecimalSchema({ ...wholeNumber, max: MAX_WORKOUT_KCAL, unit: 'kcal' }),
     date: string().defined(),
   });
-}
-
-/** As `convertToKg`, but a weight saved as it was displayed keeps `storedKg` exactly. */
-export function convertEditedWeight(weight: number, unit: WeightUnit, storedKg: number): number {
-  return weight === convertFromKg(storedKg, unit) ? storedKg : convertToKg(weight, unit);
 }
 
 /** The number in `text` plus `increment`, within `limits`. Unreadable text counts as 0. */

@@ -1,8 +1,10 @@
 import { eq, isNull, or } from 'drizzle-orm';
 
 import {
+  selectBudgetsWithKey,
   selectEffectiveBudgets,
   type Budget,
+  type BudgetKey,
   type BudgetScope,
   type BudgetUsage,
 } from '@/domain/budgets';
@@ -13,8 +15,6 @@ import type { Store } from '@/storage/store';
 
 import { listCategories } from './categories';
 import { sumExpensesBy } from './totals';
-
-type BudgetKey = Pick<Budget, 'categoryId' | 'month'>;
 
 export interface BudgetInput {
   categoryId: string;
@@ -32,11 +32,8 @@ export function listBudgets(store: Store, month: string | null): Budget[] {
     .all();
 }
 
-/** There are several when two devices each created the budget before they synced. */
-function listBudgetsWithKey(store: Store, { categoryId, month }: BudgetKey): Budget[] {
-  return listBudgets(store, month).filter(
-    (budget) => budget.categoryId === categoryId && budget.month === month,
-  );
+function listBudgetsWithKey(store: Store, key: BudgetKey): Budget[] {
+  return selectBudgetsWithKey(listBudgets(store, key.month), key);
 }
 
 /** The fullest first. An archived category's budget is listed only in months with expenses in it. */
@@ -65,7 +62,7 @@ export function saveBudget(store: Store, input: BudgetInput, month: string): voi
   const key = { categoryId, month: scope === 'everyMonth' ? null : month };
   store.runTransaction(() => {
     if (scope === 'everyMonth') deleteBudget(store, { categoryId, month });
-    const [storedBudget] = selectEffectiveBudgets(listBudgetsWithKey(store, key), month);
+    const [storedBudget] = listBudgetsWithKey(store, key);
     if (storedBudget) updateRow(store, budgets, storedBudget.id, { limitCents });
     else createRow(store, budgets, { ...key, limitCents });
   });

@@ -1,6 +1,6 @@
 import { and, between, count, eq, sql, type SQL } from 'drizzle-orm';
 
-import { getMonthRange, shiftMonth, type DateRange } from '@/domain/dates';
+import { getMonthRange, listTrailingMonths, shiftMonth, type DateRange } from '@/domain/dates';
 import {
   accumulateExpenses,
   calculateCategoryShares,
@@ -74,8 +74,8 @@ export function getMonthOverview(store: Store, month: string, today: string): Mo
     cumulativeCents: listCumulativeExpenses(store, month, today),
     previousCumulativeCents: listCumulativeExpenses(store, shiftMonth(month, -1), today),
     categoryShares: calculateCategoryShares(sumExpensesBy(store, 'categoryId', range)),
-    trend: Array.from({ length: TREND_MONTH_COUNT }, (_, index) =>
-      findMonthTotals(totals, shiftMonth(firstTrendMonth, index)),
+    trend: listTrailingMonths(month, TREND_MONTH_COUNT).map((trendMonth) =>
+      findMonthTotals(totals, trendMonth),
     ),
   };
 }

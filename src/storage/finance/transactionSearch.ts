@@ -1,4 +1,4 @@
-import { and, between, desc, eq, gte, inArray, or, sql, type SQL } from 'drizzle-orm';
+import { and, between, desc, eq, gte, inArray, or, type SQL } from 'drizzle-orm';
 import type { TFunction } from 'i18next';
 
 import { getCategoryName } from '@/domain/categories';
@@ -7,6 +7,7 @@ import type { MonthTotals } from '@/domain/monthOverview';
 import type { Language } from '@/domain/profile';
 import { groupTransactionsByDay, type TransactionDay } from '@/domain/transactions';
 import { parseSearchTerms, type TransactionFilter } from '@/domain/transactionSearch';
+import { matchValues } from '@/storage/queryParts';
 import { transactions } from '@/storage/schema';
 import type { Store } from '@/storage/store';
 
@@ -54,10 +55,8 @@ function createSearchCondition(store: Store, search: TransactionSearch): SQL | u
     const categoryIds = categories
       .filter((category) => matchesText(getCategoryName(category, search.t)))
       .map((category) => category.id);
-    // One JSON parameter, because the number of bound parameters is limited.
-    const matchingNotes = JSON.stringify(notes.filter(matchesText));
     return or(
-      sql`${transactions.note} in (select value from json_each(${matchingNotes}))`,
+      matchValues(transactions.note, notes.filter(matchesText)),
       inArray(transactions.categoryId, categoryIds),
       amountRange
         ? between(transactions.amountCents, amountRange.minCents, amountRange.maxCents)

@@ -2,6 +2,7 @@ import { between, desc } from 'drizzle-orm';
 
 import type { DateRange } from '@/domain/dates';
 import type { Transaction, TransactionInput } from '@/domain/transactions';
+import { NO_ROW_LIMIT } from '@/storage/queryParts';
 import { createRow, updateRow } from '@/storage/rows';
 import { transactions } from '@/storage/schema';
 import type { Store } from '@/storage/store';
@@ -13,14 +14,11 @@ export const NEWEST_FIRST = [
   transactions.id,
 ];
 
-/** SQLite treats a negative LIMIT as none. */
-const NO_LIMIT = -1;
-
 /** Newest first. */
 export function listTransactions(
   store: Store,
   { startDate, endDate }: DateRange,
-  maxCount = NO_LIMIT,
+  maxCount = NO_ROW_LIMIT,
 ): Transaction[] {
   return store.database
     .select()

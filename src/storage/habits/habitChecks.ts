@@ -3,6 +3,7 @@ import { and, desc, eq, lte, sql } from 'drizzle-orm';
 import { calculateHabitStreak, hasMissedDate, type Habit, type HabitStatus } from '@/domain/habits';
 import { deriveRowId } from '@/domain/rows';
 import { definePreparedQuery } from '@/storage/preparedQueries';
+import { NO_ROW_LIMIT } from '@/storage/queryParts';
 import { saveRow } from '@/storage/rows';
 import { habitChecks } from '@/storage/schema';
 import type { Store } from '@/storage/store';
@@ -11,8 +12,6 @@ import { listHabits } from './habits';
 
 const INITIAL_ROW_LIMIT = 16;
 const ROW_LIMIT_FACTOR = 4;
-/** SQLite treats a negative limit as none. */
-const NO_ROW_LIMIT = -1;
 
 const getDoneDatesQuery = definePreparedQuery((database) =>
   database

@@ -1,8 +1,11 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import { RECURRENCE_INTERVALS } from '@/domain/recurrence';
+import { TRANSACTION_KINDS } from '@/domain/transactions';
+
 import { entryColumns, syncedColumns } from './columns';
 
-const kind = text({ enum: ['income', 'expense'] }).notNull();
+const kind = text({ enum: TRANSACTION_KINDS }).notNull();
 
 export const transactions = sqliteTable(
   'transactions',
@@ -43,7 +46,7 @@ export const recurringEntries = sqliteTable('recurring_entries', {
   kind,
   categoryId: text().notNull(),
   note: text(),
-  interval: text({ enum: ['weekly', 'monthly', 'yearly'] }).notNull(),
+  interval: text({ enum: RECURRENCE_INTERVALS }).notNull(),
   startDate: text().notNull(),
   endDate: text(),
   nextDue: text().notNull(),

@@ -1,13 +1,13 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import type { HabitSchedule } from '@/domain/habitSchedules';
+
 import { syncedColumns } from './columns';
 
 export const habits = sqliteTable('habits', {
   ...syncedColumns,
   title: text().notNull(),
-  schedules: text({ mode: 'json' })
-    .$type<{ effectiveDate: string; weekdays: number[] }[]>()
-    .notNull(),
+  schedules: text({ mode: 'json' }).$type<HabitSchedule[]>().notNull(),
   archived: integer({ mode: 'boolean' }).notNull(),
 });
 

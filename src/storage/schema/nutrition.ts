@@ -1,5 +1,7 @@
 import { index, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
+import { MEALS } from '@/domain/nutrition';
+
 import { entryColumns, syncedColumns } from './columns';
 
 export const foods = sqliteTable(
@@ -20,7 +22,7 @@ export const foodEntries = sqliteTable(
   'food_entries',
   {
     ...entryColumns,
-    meal: text({ enum: ['breakfast', 'lunch', 'dinner', 'snack'] }).notNull(),
+    meal: text({ enum: MEALS }).notNull(),
     foodId: text().notNull(),
     foodName: text().notNull(),
     kcalPer100: real().notNull(),

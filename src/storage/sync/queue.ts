@@ -2,12 +2,12 @@ import { and, count, eq, getTableName, isNull, sql } from 'drizzle-orm';
 
 import type { Change, PushResult } from '@/api/sync';
 import { definePreparedQuery } from '@/storage/preparedQueries';
+import { matchValues } from '@/storage/queryParts';
 import type { Row } from '@/storage/rows';
 import { syncQueue, tombstones } from '@/storage/schema';
 import type { Store, Table } from '@/storage/store';
 import { SYNCED_TABLES, type SyncedTable } from '@/storage/syncedTables';
 
-import { matchIds } from './conditions';
 import { applyServerChanges } from './serverChanges';
 
 export interface QueueCounts {
@@ -53,7 +53,7 @@ function listTableChanges(store: Store, table: SyncedTable, limit: number): Chan
   if (queueRows.length === 0) return [];
 
   const ids = queueRows.map(({ rowId }) => rowId);
-  const rows = store.database.select().from<Table>(table).where(matchIds(table.id, ids)).all();
+  const rows = store.database.select().from<Table>(table).where(matchValues(table.id, ids)).all();
   const upserts = (rows as Row<SyncedTable>[]).map(({ id, updatedAt, ...payload }): Change => ({
     table: tableName,
     rowId: id,

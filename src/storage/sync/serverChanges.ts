@@ -1,13 +1,12 @@
-import { and, eq, getTableColumns, getTableName, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, getTableName, sql, type SQL } from 'drizzle-orm';
 
 import type { Change } from '@/api/sync';
 import { groupItems } from '@/domain/collections';
 import { shouldApplyServerChange } from '@/domain/sync';
+import { matchValues } from '@/storage/queryParts';
 import { recurringEntries, syncQueue, tombstones, transactions } from '@/storage/schema';
 import type { Store, Table } from '@/storage/store';
 import { SYNCED_TABLES, type SyncedTable } from '@/storage/syncedTables';
-
-import { matchIds, matchReferences } from './conditions';
 
 /** One statement with one JSON parameter, because a statement for each row would block the screen. */
 function insertRows(store: Store, table: Table, rows: Record<string, unknown>[]): void {
@@ -17,6 +16,15 @@ function insertRows(store: Store, table: Table, rows: Record<string, unknown>[])
   // SQLite needs a WHERE clause to tell ON CONFLICT from the ON of a join.
   const selection = sql`select ${sql.join(values, sql`, `)} from json_each(${rowsJson}) where true`;
   store.database.insert(table).select(selection).onConflictDoNothing().run();
+}
+
+/** Matches the queue rows or tombstones that refer to `ids` in `table`. */
+function matchReferences(
+  references: typeof syncQueue | typeof tombstones,
+  table: SyncedTable,
+  ids: readonly string[],
+): SQL | undefined {
+  return and(eq(references.tableName, getTableName(table)), matchValues(references.rowId, ids));
 }
 
 function listReferencedIds(
@@ -38,7 +46,7 @@ function listWinningChanges(store: Store, table: SyncedTable, changes: Change[])
   const rows = store.database
     .select({ id: table.id, updatedAt: table.updatedAt })
     .from(table)
-    .where(matchIds(table.id, ids))
+    .where(matchValues(table.id, ids))
     .all();
   const versions = new Map(rows.map(({ id, updatedAt }) => [id, updatedAt]));
   const deletedIds = new Set(listReferencedIds(store, tombstones, table, ids));
@@ -54,7 +62,7 @@ function listWinningChanges(store: Store, table: SyncedTable, changes: Change[])
 
 /** Removes the rows and their queue rows, without tombstones. */
 function discardRows(store: Store, table: SyncedTable, ids: readonly string[]): void {
-  store.database.delete(table).where(matchIds(table.id, ids)).run();
+  store.database.delete(table).where(matchValues(table.id, ids)).run();
   store.database
     .delete(syncQueue)
     .where(matchReferences(syncQueue, table, ids))
@@ -67,7 +75,7 @@ function discardUnpushedOccurrences(store: Store, recurringIds: readonly string[
   const generatedIds = store.database
     .select({ id: transactions.id })
     .from(transactions)
-    .where(and(matchIds(transactions.recurringId, recurringIds), eq(transactions.updatedAt, 0)))
+    .where(and(matchValues(transactions.recurringId, recurringIds), eq(transactions.updatedAt, 0)))
     .all()
     .map(({ id }) => id);
   discardRows(store, transactions, listReferencedIds(store, syncQueue, transactions, generatedIds));

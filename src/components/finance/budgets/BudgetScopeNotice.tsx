@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Notice } from '@/components/ui/Notice';
-import { selectEffectiveBudgets, type Budget, type BudgetScope } from '@/domain/budgets';
+import { selectBudgetsWithKey, type BudgetScope } from '@/domain/budgets';
 import { useBudgets } from '@/hooks/finance/useBudgets';
 import { useFormatter } from '@/hooks/useFormatter';
 
@@ -25,15 +25,9 @@ export function BudgetScopeNotice({
   // Fixed at opening, or the notice would describe the saved budget while the sheet closes.
   const [budgets] = useState(useBudgets(month));
 
-  function findBudget(budgetMonth: string | null): Budget | undefined {
-    const candidates = budgets.filter(
-      (budget) => budget.categoryId === categoryId && budget.month === budgetMonth,
-    );
-    return selectEffectiveBudgets(candidates, month)[0];
-  }
-
-  const everyMonthBudget = findBudget(null);
-  const replacedBudget = scope === 'everyMonth' ? everyMonthBudget : findBudget(month);
+  const [everyMonthBudget] = selectBudgetsWithKey(budgets, { categoryId, month: null });
+  const [singleMonthBudget] = selectBudgetsWithKey(budgets, { categoryId, month });
+  const replacedBudget = scope === 'everyMonth' ? everyMonthBudget : singleMonthBudget;
   if (replacedBudget && replacedBudget.id !== editedId) {
     const amount = formatMoney(replacedBudget.limitCents);
     return <Notice message={t('finance.budgets.replaces', { amount })} />;

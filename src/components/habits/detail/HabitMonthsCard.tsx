@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Figure } from '@/components/ui/Figure';
 import { Text } from '@/components/ui/Text';
 import { useToday } from '@/context/selectedDate';
-import { getMonth, shiftMonth } from '@/domain/dates';
+import { getMonth, listTrailingMonths } from '@/domain/dates';
 import { MISSING_VALUE } from '@/domain/format/numbers';
 import type { HabitStatistics } from '@/domain/habitStatistics';
 import { useFormatter } from '@/hooks/useFormatter';
@@ -21,8 +21,7 @@ export function HabitMonthsCard({
   const { formatPercent, formatDatePart } = useFormatter();
   const currentMonth = getMonth(useToday());
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
-  const bars = Array.from({ length: MONTH_COUNT }, (_, index) => {
-    const month = shiftMonth(currentMonth, index + 1 - MONTH_COUNT);
+  const bars = listTrailingMonths(currentMonth, MONTH_COUNT).map((month, index) => {
     const completion = completionByMonth.get(month);
     return {
       axisLabel: { x: index, text: formatDatePart(month, 'narrowMonth') },

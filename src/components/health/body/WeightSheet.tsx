@@ -6,14 +6,9 @@ import { DateField } from '@/components/ui/DateField';
 import { FormSheet } from '@/components/ui/sheets/FormSheet';
 import { useToday } from '@/context/selectedDate';
 import { useCurrentSheet } from '@/context/sheets';
-import {
-  convertEditedWeight,
-  createWeightSchema,
-  getWeightLimits,
-  stepNumber,
-} from '@/domain/health/manualEntries';
+import { createWeightSchema, getWeightLimits, stepNumber } from '@/domain/health/manualEntries';
 import type { ManualSample } from '@/domain/health/samples';
-import { convertFromKg, convertToKg } from '@/domain/units';
+import { convertEditedWeight, convertFromKg, convertToKg } from '@/domain/units';
 import { useLatestHealthSample } from '@/hooks/health/useHealthSamples';
 import { useManualSampleActions } from '@/hooks/health/useManualSampleActions';
 import { useProfile } from '@/hooks/settings/useProfile';

@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useToday } from '@/context/selectedDate';
 import { useCurrentSheet } from '@/context/sheets';
-import { getMonth, shiftMonth } from '@/domain/dates';
+import { getMonth, listTrailingMonths } from '@/domain/dates';
 import { useFormatter } from '@/hooks/useFormatter';
 
 import { Sheet } from './Sheet';
@@ -28,7 +28,7 @@ export function MonthSheet({ value, maxMonth, onChange, onClear }: Props): React
   const { closeSheet } = useCurrentSheet();
   const currentMonth = getMonth(useToday());
   const [year, setYear] = useState(Number((value ?? currentMonth).slice(0, 4)));
-  const months = Array.from({ length: 12 }, (_, index) => shiftMonth(`${year}-01`, index));
+  const months = listTrailingMonths(`${year}-12`, 12);
 
   function selectMonth(month: string | null): void {
     closeSheet();
