@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { useShowToast } from '@/context/toast';
 import type { Budget, BudgetUsage } from '@/domain/budgets';
 import { useStoreQuery } from '@/hooks/useStoreQuery';
 import { useStoreWrite } from '@/hooks/useStoreWrite';
+import { useUndoToast } from '@/hooks/useUndoToast';
 import {
   deleteBudget,
   listBudgets,
@@ -32,18 +32,16 @@ interface BudgetActions {
 export function useBudgetActions(): BudgetActions {
   const { t } = useTranslation();
   const writeStore = useStoreWrite();
-  const showToast = useShowToast();
+  const showUndoToast = useUndoToast();
   return {
     saveBudget: (input, month) => writeStore((store) => saveBudget(store, input, month)),
     deleteBudget: ({ categoryId, month, limitCents }) =>
       writeStore(
         (store) => deleteBudget(store, { categoryId, month }),
         () =>
-          showToast({
-            message: t('finance.budgets.deleted'),
-            onUndo: () =>
-              writeStore((store) => createRow(store, budgets, { categoryId, month, limitCents })),
-          }),
+          showUndoToast(t('finance.budgets.deleted'), (store) =>
+            createRow(store, budgets, { categoryId, month, limitCents }),
+          ),
       ),
   };
 }

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { useToday } from '@/context/selectedDate';
-import { useShowToast } from '@/context/toast';
 import { getCategoryName, type Category } from '@/domain/categories';
 import type { TransactionKind } from '@/domain/transactions';
 import { useStoreQuery } from '@/hooks/useStoreQuery';
 import { useStoreWrite } from '@/hooks/useStoreWrite';
+import { useUndoToast } from '@/hooks/useUndoToast';
 import {
   addCategory,
   listCategories,
@@ -35,30 +35,29 @@ export function useMostUsedCategories(kind: TransactionKind): Category[] {
 }
 
 interface CategoryActions {
-  createCategory: (input: CategoryInput, onCreated?: (id: string) => void) => boolean;
-  editCategory: (id: string, changes: CategoryChanges) => boolean;
+  addCategory: (input: CategoryInput, onCreated?: (id: string) => void) => boolean;
+  updateCategory: (id: string, changes: CategoryChanges) => boolean;
   archiveCategory: (category: Category) => boolean;
 }
 
 export function useCategoryActions(): CategoryActions {
   const { t } = useTranslation();
   const writeStore = useStoreWrite();
-  const showToast = useShowToast();
+  const showUndoToast = useUndoToast();
 
-  function editCategory(id: string, changes: CategoryChanges, onSaved?: () => void): boolean {
-    return writeStore((store) => updateCategory(store, id, changes), onSaved);
+  function confirmArchiving(category: Category): void {
+    const message = t('finance.categories.archivedToast', { name: getCategoryName(category, t) });
+    showUndoToast(message, (store) => updateCategory(store, category.id, { archived: false }));
   }
 
   return {
-    createCategory: (input, onCreated) =>
+    addCategory: (input, onCreated) =>
       writeStore((store) => addCategory(store, input).id, onCreated),
-    editCategory,
+    updateCategory: (id, changes) => writeStore((store) => updateCategory(store, id, changes)),
     archiveCategory: (category) =>
-      editCategory(category.id, { archived: true }, () =>
-        showToast({
-          message: t('finance.categories.archivedToast', { name: getCategoryName(category, t) }),
-          onUndo: () => editCategory(category.id, { archived: false }),
-        }),
+      writeStore(
+        (store) => updateCategory(store, category.id, { archived: true }),
+        () => confirmArchiving(category),
       ),
   };
 }

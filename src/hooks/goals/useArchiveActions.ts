@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useShowToast } from '@/context/toast';
 import { useStoreWrite } from '@/hooks/useStoreWrite';
+import { useUndoToast } from '@/hooks/useUndoToast';
 import type { Store } from '@/storage/store';
 
 /** A goal or a habit. */
@@ -22,15 +23,16 @@ export function useArchiveActions(
   const { t } = useTranslation();
   const writeStore = useStoreWrite();
   const showToast = useShowToast();
+  const showUndoToast = useUndoToast();
   return {
     setArchived: ({ id, title }, isArchived) =>
       writeStore(
         (store) => writeArchived(store, id, isArchived),
         () =>
-          showToast({
-            message: t(isArchived ? 'goals.archive.archived' : 'goals.archive.restored', { title }),
-            onUndo: () => writeStore((store) => writeArchived(store, id, !isArchived)),
-          }),
+          showUndoToast(
+            t(isArchived ? 'goals.archive.archived' : 'goals.archive.restored', { title }),
+            (store) => writeArchived(store, id, !isArchived),
+          ),
       ),
     deleteWithHistory: ({ id, title }) =>
       writeStore(

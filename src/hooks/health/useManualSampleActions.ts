@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '@/context/services';
-import { useShowToast } from '@/context/toast';
 import type { ManualSample, ManualSampleInput } from '@/domain/health/samples';
 import { useFormatter } from '@/hooks/useFormatter';
 import { useStoreWrite } from '@/hooks/useStoreWrite';
+import { useUndoToast } from '@/hooks/useUndoToast';
 import {
   addManualSample,
   deleteManualSample,
@@ -23,7 +23,7 @@ export function useManualSampleActions(): ManualSampleActions {
   const { systemUi } = useServices();
   const { formatWeight } = useFormatter();
   const writeStore = useStoreWrite();
-  const showToast = useShowToast();
+  const showUndoToast = useUndoToast();
 
   function getName({ workoutType, value }: ManualSample): string {
     return workoutType ? t(`health.workoutTypes.${workoutType}`) : formatWeight(value);
@@ -31,17 +31,15 @@ export function useManualSampleActions(): ManualSampleActions {
 
   function confirmAddition(sample: ManualSample): void {
     systemUi.playHaptic('light');
-    showToast({
-      message: t('health.logged', { name: getName(sample) }),
-      onUndo: () => writeStore((store) => deleteManualSample(store, sample.id)),
-    });
+    showUndoToast(t('health.logged', { name: getName(sample) }), (store) =>
+      deleteManualSample(store, sample.id),
+    );
   }
 
   function confirmDeletion(sample: ManualSample): void {
-    showToast({
-      message: t('health.deleted', { name: getName(sample) }),
-      onUndo: () => writeStore((store) => insertManualSample(store, sample)),
-    });
+    showUndoToast(t('health.deleted', { name: getName(sample) }), (store) =>
+      insertManualSample(store, sample),
+    );
   }
 
   return {

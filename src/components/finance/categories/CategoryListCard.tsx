@@ -16,7 +16,7 @@ import { CategorySheet } from './CategorySheet';
 function CategoryRow({ category }: { category: Category }): ReactElement {
   const { t } = useTranslation();
   const { openSheet } = useSheets();
-  const { archiveCategory, editCategory } = useCategoryActions();
+  const { archiveCategory, updateCategory } = useCategoryActions();
   const name = getCategoryName(category, t);
   return (
     <View className="-mr-2 flex-row items-center">
@@ -33,7 +33,7 @@ function CategoryRow({ category }: { category: Category }): ReactElement {
           icon="arrow-undo-outline"
           color="accent"
           accessibilityLabel={t('finance.categories.restore', { name })}
-          onPress={() => editCategory(category.id, { archived: false })}
+          onPress={() => updateCategory(category.id, { archived: false })}
         />
       ) : (
         <IconButton

@@ -23,7 +23,7 @@ interface Props {
 export function CategorySheet({ kind, category, onCreated }: Props): ReactElement {
   const { t } = useTranslation();
   const { closeSheet } = useCurrentSheet();
-  const { createCategory, editCategory } = useCategoryActions();
+  const { addCategory, updateCategory } = useCategoryActions();
   const currentName = category ? getCategoryName(category, t) : '';
   const otherCategories = useCategories()
     .filter((other) => other.kind === kind)
@@ -34,9 +34,9 @@ export function CategorySheet({ kind, category, onCreated }: Props): ReactElemen
     defaultValues: { name: currentName, icon: getCategoryIcon(category) },
     schema: createCategorySchema(otherCategories),
     onSubmit: ({ name, icon }) => {
-      if (!category) return createCategory({ name, icon, kind }, onCreated);
+      if (!category) return addCategory({ name, icon, kind }, onCreated);
       // A built-in category stays translated unless its name was changed.
-      return editCategory(category.id, name === currentName ? { icon } : { name, icon });
+      return updateCategory(category.id, name === currentName ? { icon } : { name, icon });
     },
     onSaved: closeSheet,
   });
