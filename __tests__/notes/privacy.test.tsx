@@ -6,6 +6,7 @@ import type { Store } from '@/storage/store';
 
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
 import { createRecordingReporter } from '../support/createRecordingReporter';
+import { createWeightInput } from '../support/healthSamples';
 import { accessNotes } from '../support/notes';
 import { decodeText, readArchive } from '../support/readExport';
 import { pressControl, renderApp, runAndFlush, typeText } from '../support/renderApp';
@@ -45,8 +46,7 @@ it.each([
   const { services } = await renderApp({
     path: '/export',
     arrange: (store, fakeServices) => {
-      const fields = { date: '2027-01-22', workoutType: null, kcal: null };
-      addManualSample(store, { ...fields, type: 'weight', value: Number(WEIGHT_MARKER) });
+      addManualSample(store, createWeightInput(Number(WEIGHT_MARKER)));
       return accessNotes(fakeServices, (notesStore) =>
         saveNote(notesStore, 'id', { title: NOTE_MARKER, body: NOTE_MARKER }),
       );

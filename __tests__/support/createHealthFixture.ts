@@ -1,19 +1,14 @@
 import type { HealthType } from '@/domain/health/samples';
-import { openHealthCache } from '@/storage/health/openHealthCache';
 import { listHealthSamples } from '@/storage/health/samples';
-import { openStore } from '@/storage/openStore';
 
-import { createFakeServices } from '../../dev/fakes/createFakeServices';
-import { createMemoryDevice } from '../../dev/fakes/FakeDevice';
-import { ALL_DATES, DEFAULT_NOW } from './dates';
+import { createTestServices } from './createTestServices';
+import { ALL_DATES } from './dates';
 
 /** Both databases, and a health platform that holds only what `setDays` gives it. */
 export async function createHealthFixture() {
-  const services = createFakeServices(await createMemoryDevice());
+  const { services, stores } = await createTestServices();
   const source = services.healthSource;
-  services.clock.setTime(Date.parse(DEFAULT_NOW));
   source.dataset.setValue('empty');
-  const stores = { store: await openStore(services), cache: await openHealthCache(services) };
   return {
     ...stores,
     services,

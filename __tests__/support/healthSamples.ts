@@ -1,6 +1,6 @@
 import type { ManualSampleInput, SampleFields } from '@/domain/health/samples';
 
-const TODAY = '2027-01-22';
+import { TODAY } from './dates';
 
 export function createSample(fields: Partial<SampleFields>): SampleFields {
   return { ...createWeightInput(80), id: 'sample', start: 0, end: 0, ...fields };

@@ -2,19 +2,16 @@ import { createDefaultProfile } from '@/domain/profile';
 import type { QuickEntry } from '@/domain/watch/messages';
 import { createI18n } from '@/locales/i18n';
 import { replaceCachedSamples } from '@/storage/health/cache';
-import { openHealthCache } from '@/storage/health/openHealthCache';
-import { openStore } from '@/storage/openStore';
 import { saveRow } from '@/storage/rows';
 import { categories } from '@/storage/schema';
 import { saveProfile } from '@/storage/settings/profile';
 import type { Store } from '@/storage/store';
 
-import { createFakeServices } from '../../dev/fakes/createFakeServices';
-import { createMemoryDevice, ENGLISH_LOCALE, type FakeDevice } from '../../dev/fakes/FakeDevice';
+import { ENGLISH_LOCALE, type FakeDevice } from '../../dev/fakes/FakeDevice';
 import phoneMessage from '../../targets/watch-tests/Fixtures/phone-message.json';
-import { DEFAULT_NOW } from './dates';
+import { createTestServices } from './createTestServices';
+import { TODAY } from './dates';
 
-export const TODAY = '2027-01-22';
 export const PROFILE = createDefaultProfile(ENGLISH_LOCALE);
 export const ENGLISH = { localeTag: 'en-GB', t: createI18n('en-GB').t };
 
@@ -61,10 +58,7 @@ export function saveSteps(cache: Store, value: number) {
 
 /** The databases and fakes of a phone with a profile. Given its `device`, this is a restart. */
 export async function startPhone(existingDevice?: FakeDevice) {
-  const device = existingDevice ?? (await createMemoryDevice());
-  const services = createFakeServices(device);
-  services.clock.setTime(Date.parse(DEFAULT_NOW));
-  const stores = { store: await openStore(services), cache: await openHealthCache(services) };
-  saveProfile(stores.store, PROFILE);
-  return { ...stores, stores, device, services, transport: services.watchTransport };
+  const phone = await createTestServices(existingDevice);
+  saveProfile(phone.store, PROFILE);
+  return { ...phone, transport: phone.services.watchTransport };
 }

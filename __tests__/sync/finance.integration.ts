@@ -1,4 +1,3 @@
-import { getBuiltInCategoryId } from '@/domain/categories';
 import { deleteBudget, listBudgetUsage, saveBudget } from '@/storage/finance/budgets';
 import {
   addRecurringEntry,
@@ -10,6 +9,7 @@ import {
 import { deleteRow, updateRow } from '@/storage/rows';
 import { transactions } from '@/storage/schema';
 
+import { HOUSING_ID, listAllTransactions, RENT } from '../support/finance';
 import {
   createPhonePair,
   listPushedBatches,
@@ -17,20 +17,13 @@ import {
   type Phone,
 } from '../support/server/phones';
 
-const categoryId = getBuiltInCategoryId('housing');
-const RENT = {
-  amountCents: 80_000,
-  kind: 'expense',
-  categoryId,
-  note: 'Rent',
-  date: '2027-01-01',
-  interval: 'monthly',
-  endDate: null,
-} as const;
-
 async function createPairWithRent() {
   const pair = await createPhonePair('2027-02-10T09:00:00');
-  const rentId = addRecurringEntry(pair.phoneA.store, RENT, '2027-02-10');
+  const rentId = addRecurringEntry(
+    pair.phoneA.store,
+    { ...RENT, date: '2027-01-01' },
+    '2027-02-10',
+  );
   await syncInOrder(pair.phoneA, pair.phoneB);
   return { ...pair, rentId };
 }
@@ -40,13 +33,9 @@ function openApp(phone: Phone, date: string) {
   materializeRecurringEntries(phone.store, date);
 }
 
-function listTransactions({ store }: Phone) {
-  return store.database.select().from(transactions).orderBy(transactions.date).all();
-}
-
 /** Each payment as "month: amount". */
 function listPayments(phone: Phone) {
-  return listTransactions(phone).map(
+  return listAllTransactions(phone.store).map(
     ({ date, amountCents }) => `${date.slice(5, 7)}: ${amountCents / 100}`,
   );
 }
@@ -66,7 +55,7 @@ describe('a recurring entry', () => {
   it('keeps June deleted and July at 850 when a stale phone materialises both', async () => {
     const { phoneA, phoneB } = await createPairWithRent();
     openApp(phoneA, '2027-07-02');
-    const [june, july] = listTransactions(phoneA).slice(5);
+    const [june, july] = listAllTransactions(phoneA.store).slice(5);
     deleteRow(phoneA.store, transactions, june!.id);
     updateRow(phoneA.store, transactions, july!.id, { amountCents: 85_000 });
     openApp(phoneB, '2027-07-20');
@@ -110,7 +99,9 @@ describe('a recurring entry', () => {
     const { phoneA, phoneB, rentId } = await createPairWithRent();
     pauseRecurringEntry(phoneA.store, rentId, '2027-02-10');
     openApp(phoneB, '2027-04-20');
-    updateRow(phoneB.store, transactions, listTransactions(phoneB)[2]!.id, { amountCents: 40_000 });
+    updateRow(phoneB.store, transactions, listAllTransactions(phoneB.store)[2]!.id, {
+      amountCents: 40_000,
+    });
 
     await syncInOrder(phoneA, phoneB);
 
@@ -131,9 +122,17 @@ describe('a recurring entry', () => {
 describe('two budgets for one category and month', () => {
   async function createPairWithBudgets() {
     const { phoneA, phoneB } = await createPhonePair('2027-01-22T09:00:00');
-    saveBudget(phoneA.store, { categoryId, limitCents: 30_000, scope: 'everyMonth' }, '2027-01');
+    saveBudget(
+      phoneA.store,
+      { categoryId: HOUSING_ID, limitCents: 30_000, scope: 'everyMonth' },
+      '2027-01',
+    );
     phoneB.setTime('2027-01-22T10:00:00');
-    saveBudget(phoneB.store, { categoryId, limitCents: 40_000, scope: 'everyMonth' }, '2027-01');
+    saveBudget(
+      phoneB.store,
+      { categoryId: HOUSING_ID, limitCents: 40_000, scope: 'everyMonth' },
+      '2027-01',
+    );
     await syncInOrder(phoneA, phoneB, phoneA);
     return { phoneA, phoneB };
   }
@@ -150,7 +149,7 @@ describe('two budgets for one category and month', () => {
   it('are deleted together', async () => {
     const { phoneA, phoneB } = await createPairWithBudgets();
 
-    deleteBudget(phoneA.store, { categoryId, month: null });
+    deleteBudget(phoneA.store, { categoryId: HOUSING_ID, month: null });
     await syncInOrder(phoneA, phoneB);
 
     expect([listLimits(phoneA), listLimits(phoneB)]).toEqual([[], []]);

@@ -7,16 +7,11 @@ import { openNotesStore, type OpenNotesStore } from '@/storage/notes/openNotesSt
 
 import { createFakeNotesDatabase } from '../../dev/fakes/FakeNotesDatabase';
 import { createTestAccount } from '../../dev/server/testAccounts';
+import { createWeightInput } from '../support/healthSamples';
 import { createPhone, SERVER_URL, signInAndSync, type Phone } from '../support/server/phones';
 import { addItem } from '../support/syncedRows';
 
-const WEIGHT = {
-  type: 'weight',
-  date: '2027-01-22',
-  value: 71.2345,
-  workoutType: null,
-  kcal: null,
-} as const;
+const WEIGHT = createWeightInput(71.2345);
 
 /** Writes a note and health samples, and returns their ids and values. */
 async function writePrivateData(phone: Phone) {

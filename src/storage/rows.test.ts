@@ -1,18 +1,19 @@
 import { createTestStore } from '../../__tests__/support/createTestStore';
+import { listQueueRows } from '../../__tests__/support/syncedRows';
 import { createRow, deleteRow, findRow, insertGeneratedRow, saveRow, updateRow } from './rows';
-import { syncQueue, waterEntries } from './schema';
+import { waterEntries } from './schema';
 import type { Store } from './store';
 
 const FIELDS = { date: '2027-01-22', amountMl: 250, createdAt: 1, origin: 'phone' } as const;
-
-const listQueue = (store: Store) => store.database.select().from(syncQueue).all();
 
 it('queues a created row', async () => {
   const { store } = await createTestStore();
 
   const { id } = createRow(store, waterEntries, FIELDS);
 
-  expect(listQueue(store)).toMatchObject([{ tableName: 'water_entries', rowId: id, op: 'upsert' }]);
+  expect(listQueueRows(store)).toMatchObject([
+    { tableName: 'water_entries', rowId: id, op: 'upsert' },
+  ]);
 });
 
 it('keeps only the last change of a row in the queue', async () => {
@@ -21,7 +22,7 @@ it('keeps only the last change of a row in the queue', async () => {
 
   deleteRow(store, waterEntries, id);
 
-  expect(listQueue(store)).toMatchObject([{ rowId: id, op: 'delete' }]);
+  expect(listQueueRows(store)).toMatchObject([{ rowId: id, op: 'delete' }]);
 });
 
 it('raises the version of an edit when the clock has gone back', async () => {
@@ -67,7 +68,9 @@ describe('a failed transaction', () => {
 
     runFailingTransaction(store);
 
-    expect([...store.database.select().from(waterEntries).all(), ...listQueue(store)]).toEqual([]);
+    expect([...store.database.select().from(waterEntries).all(), ...listQueueRows(store)]).toEqual(
+      [],
+    );
   });
 
   it('notifies no listener', async () => {

@@ -22,3 +22,29 @@ it('shows a missing value as a dash', () => {
 it('prefills a field without grouping', () => {
   expect(createFormatter('de-DE').formatInput(1234.5)).toBe('1234,5');
 });
+
+it.each([
+  [143_600, '+€1,436.00'],
+  [-2380, '−€23.80'],
+  [0, '€0.00'],
+  [-0, '€0.00'],
+])('formats a balance of %i cents as %s', (cents, expected) => {
+  expect(createFormatter('en-GB').formatSignedMoney(cents)).toBe(expected);
+});
+
+it.each([
+  ['en-GB', 123_450, '1234.50'],
+  ['de-DE', 123_450, '1234,50'],
+  ['de-DE', 80_000, '800'],
+])('prefills a field in %s with %i cents as %s', (localeTag, cents, expected) => {
+  expect(createFormatter(localeTag).formatMoneyInput(cents)).toBe(expected);
+});
+
+it.each([
+  ['en-GB', 'EUR', { prefix: '€' }],
+  ['de-DE', 'EUR', { suffix: '€' }],
+  ['de-CH', 'CHF', { prefix: 'CHF' }],
+  ['en-US', 'JPY', { prefix: '¥' }],
+])('finds the side of the symbol in %s for %s', (localeTag, currency, expected) => {
+  expect(createFormatter(localeTag, currency).getCurrencyAffixes()).toEqual(expected);
+});

@@ -6,15 +6,13 @@ import { createI18n } from '@/locales/i18n';
 import { insertBuiltInCategories } from '@/storage/finance/categories';
 import { cachedHealthSamples } from '@/storage/health/cacheSchema';
 import { addManualSample } from '@/storage/health/manualSamples';
-import { openHealthCache } from '@/storage/health/openHealthCache';
-import { openStore } from '@/storage/openStore';
 import { createRow, deleteRow } from '@/storage/rows';
 import { habitChecks, habits, transactions, waterEntries } from '@/storage/schema';
 import type { Store } from '@/storage/store';
 
+import { createTestServices } from '../../../__tests__/support/createTestServices';
+import { createSample, createWeightInput } from '../../../__tests__/support/healthSamples';
 import { decodeText, readArchive } from '../../../__tests__/support/readExport';
-import { createFakeServices } from '../../../dev/fakes/createFakeServices';
-import { createMemoryDevice } from '../../../dev/fakes/FakeDevice';
 import { insertRows } from '../../../dev/scenarios/seeding';
 import { EXPORT_TABLES } from './exportTables';
 import { writeExport, type ExportOptions } from './writeExport';
@@ -35,9 +33,7 @@ let store: Store;
 let cache: Store;
 
 beforeEach(async () => {
-  const services = createFakeServices(await createMemoryDevice());
-  store = await openStore(services);
-  cache = await openHealthCache(services);
+  ({ store, cache } = await createTestServices());
 });
 
 function runExport(options: Partial<ExportOptions>, onProgress?: (progress: number) => void) {
@@ -168,11 +164,8 @@ it('keeps a row whose parent has not been synced yet', () => {
 });
 
 it('includes cached and manual health values with their units', () => {
-  const fields = { date: DATE, workoutType: null, kcal: null };
-  addManualSample(store, { ...fields, type: 'weight', value: 78.3 });
-  insertRows(cache, cachedHealthSamples, [
-    { ...fields, id: 'steps', type: 'steps', start: NOON, end: NOON, value: 8000 },
-  ]);
+  addManualSample(store, createWeightInput(78.3));
+  insertRows(cache, cachedHealthSamples, [createSample({ type: 'steps', value: 8000 })]);
 
   expect(exportTables()).toMatchObject({
     health_samples: [{ type: 'steps', value: 8000, unit: 'count' }],

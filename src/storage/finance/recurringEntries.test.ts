@@ -8,6 +8,7 @@ import type { Store } from '@/storage/store';
 
 import { createTestStore } from '../../../__tests__/support/createTestStore';
 import { addExpense, addRent, listAllTransactions, RENT } from '../../../__tests__/support/finance';
+import { listQueueRows } from '../../../__tests__/support/syncedRows';
 import {
   deleteRecurringEntry,
   listRecurringEntries,
@@ -85,9 +86,7 @@ describe('materializeRecurringEntries', () => {
 
     materializeRecurringEntries(store, '2027-01-31');
 
-    expect(store.database.select().from(syncQueue).all()).toMatchObject([
-      { tableName: 'transactions', updatedAt: 0 },
-    ]);
+    expect(listQueueRows(store)).toMatchObject([{ tableName: 'transactions', updatedAt: 0 }]);
   });
 
   it('advances nextDue without a new version of the entry', () => {

@@ -7,11 +7,10 @@ import { transactions } from '@/storage/schema';
 import type { Store } from '@/storage/store';
 
 import { createTestStore } from '../../../__tests__/support/createTestStore';
+import { TODAY } from '../../../__tests__/support/dates';
 import { addExpense, addIncome, addRent } from '../../../__tests__/support/finance';
 import { pauseRecurringEntry } from './recurringEntries';
 import { getMonthOverview } from './totals';
-
-const TODAY = '2027-01-22';
 
 let store: Store;
 

@@ -1,6 +1,8 @@
-import { habitChecks, syncQueue, tombstones } from '@/storage/schema';
+import { habitChecks, tombstones } from '@/storage/schema';
 
 import { createTestStore } from '../../../__tests__/support/createTestStore';
+import { TODAY } from '../../../__tests__/support/dates';
+import { listQueueRows } from '../../../__tests__/support/syncedRows';
 import { deriveHabitCheckId, listDoneDates, saveHabitCheck } from './habitChecks';
 import {
   addHabit,
@@ -11,7 +13,6 @@ import {
   updateHabit,
 } from './habits';
 
-const TODAY = '2027-01-22';
 const READING = { title: 'Read', weekdays: [1, 3, 5] };
 
 it('lists habits in the order of their first date', async () => {
@@ -78,7 +79,7 @@ describe('deleteHabitWithChecks', () => {
 
     deleteHabitWithChecks(store, id);
 
-    expect(store.database.select().from(syncQueue).all()).toContainEqual({
+    expect(listQueueRows(store)).toContainEqual({
       tableName: 'habit_checks',
       rowId: checkId,
       op: 'delete',

@@ -1,12 +1,10 @@
 import { HEALTH_TYPES, type HealthType } from '@/domain/health/samples';
 
-import { createInterval } from '../../../__tests__/support/dates';
+import { createInterval, TODAY } from '../../../__tests__/support/dates';
 import { createWeightInput } from '../../../__tests__/support/healthSamples';
 import { createHealthFixture } from '../../../__tests__/support/createHealthFixture';
 import { addManualSample } from './manualSamples';
 import { refreshHealthCache } from './refreshCache';
-
-const TODAY = '2027-01-22';
 
 async function createFixture() {
   const fixture = await createHealthFixture();

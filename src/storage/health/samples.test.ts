@@ -1,23 +1,15 @@
-import { createTestStore } from '../../../__tests__/support/createTestStore';
+import { createTestServices } from '../../../__tests__/support/createTestServices';
 import { createSample, createWeightInput } from '../../../__tests__/support/healthSamples';
-import { createClock } from '@/services/clock';
-import { syncQueue } from '@/storage/schema';
-
+import { listQueueRows } from '../../../__tests__/support/syncedRows';
 import { replaceCachedSamples } from './cache';
 import { addManualSample, updateManualSample } from './manualSamples';
-import { openHealthCache } from './openHealthCache';
 import { findLatestHealthSample, listHealthSamples, type HealthStores } from './samples';
 
 const WEEK = { startDate: '2027-01-16', endDate: '2027-01-22' };
 
 /** Holds one platform weight: 80 kg on 20 January at 07:00. */
 async function createStores() {
-  const { store, databases } = await createTestStore();
-  const cache = await openHealthCache({
-    databases,
-    clock: createClock(store.getTime),
-    createId: store.createId,
-  });
+  const { store, cache } = await createTestServices();
   const time = Date.parse('2027-01-20T07:00');
   const sample = createSample({ value: 80, date: '2027-01-20', start: time, end: time });
   replaceCachedSamples(cache, ['weight'], sample, [sample]);
@@ -69,5 +61,5 @@ it('does not queue a manual entry for sync', async () => {
 
   addManualSample(store, createWeightInput(79));
 
-  expect(store.database.select().from(syncQueue).all()).toEqual([]);
+  expect(listQueueRows(store)).toEqual([]);
 });

@@ -1,10 +1,10 @@
 import { createTestStore } from '../../../__tests__/support/createTestStore';
+import { TODAY } from '../../../__tests__/support/dates';
 import { addTestFood } from '../../../__tests__/support/foods';
 import { addFoodEntry } from './foodEntries';
 import { getDayTotals, listDailyValues } from './totals';
 import { addWaterEntry } from './waterEntries';
 
-const TODAY = '2027-01-22';
 const WEEK = { startDate: '2027-01-16', endDate: TODAY };
 
 it('lists the total of each logged day in the range', async () => {

@@ -4,9 +4,10 @@ import { updateRow } from '@/storage/rows';
 import { planItems, syncQueue } from '@/storage/schema';
 
 import { createTestStore } from '../../../__tests__/support/createTestStore';
+import { TODAY } from '../../../__tests__/support/dates';
+import { listQueueRows } from '../../../__tests__/support/syncedRows';
 import { addPlanItem, listPlanItems, movePlanItem, updatePlanItem } from './planItems';
 
-const TODAY = '2027-01-22';
 const TOMORROW = '2027-01-23';
 
 async function createPlan() {
@@ -70,7 +71,7 @@ it('queues only the moved item for sync', async () => {
 
   movePlanItem(store, books.id, 1);
 
-  expect(store.database.select().from(syncQueue).all()).toMatchObject([{ rowId: books.id }]);
+  expect(listQueueRows(store)).toMatchObject([{ rowId: books.id }]);
 });
 
 it('moves an item between two items with the same sortIndex', async () => {

@@ -5,9 +5,9 @@ import { addHabit, setHabitArchived } from '@/storage/habits/habits';
 import { addPlanItem } from '@/storage/plan/planItems';
 
 import { createTestStore } from '../../../__tests__/support/createTestStore';
+import { TODAY } from '../../../__tests__/support/dates';
 import { listReminders, reminderPreferences } from './reminders';
 
-const TODAY = '2027-01-22';
 const DENTIST = { date: TODAY, title: 'Dentist', startTime: '14:30', durationMin: 45 };
 const STRETCHING = { title: 'Stretch', weekdays: ALL_WEEKDAYS };
 

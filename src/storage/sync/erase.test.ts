@@ -1,13 +1,11 @@
 import { sql } from 'drizzle-orm';
 
-import { openStore } from '@/storage/openStore';
 import type { Store } from '@/storage/store';
 
+import { createTestServices } from '../../../__tests__/support/createTestServices';
 import { createTestStore } from '../../../__tests__/support/createTestStore';
 import { addItems } from '../../../__tests__/support/syncedRows';
-import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { MAIN_DATABASE_FILE } from '../../../dev/fakes/FakeDatabases';
-import { createMemoryDevice } from '../../../dev/fakes/FakeDevice';
 import { eraseMainDatabase, eraseSyncedEntries } from './erase';
 
 /** Asks SQLite and not the schema module, so that a table missing from the module is found too. */
@@ -43,9 +41,7 @@ describe('eraseMainDatabase', () => {
   });
 
   it('leaves no erased text in the file', async () => {
-    const device = await createMemoryDevice();
-    const services = createFakeServices(device);
-    const store = await openStore(services);
+    const { device, services, store } = await createTestServices();
     addItems(store, 200, 'PRIVATE-TITLE');
 
     eraseMainDatabase(store);

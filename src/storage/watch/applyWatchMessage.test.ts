@@ -3,10 +3,12 @@ import { listFoodEntries } from '@/storage/nutrition/foodEntries';
 import { getDayTotals } from '@/storage/nutrition/totals';
 import { listWaterEntries, updateWaterEntry } from '@/storage/nutrition/waterEntries';
 import { deleteRow } from '@/storage/rows';
-import { foods, syncQueue, waterEntries } from '@/storage/schema';
+import { foods, waterEntries } from '@/storage/schema';
 import type { Store } from '@/storage/store';
 
 import { createTestStore } from '../../../__tests__/support/createTestStore';
+import { TODAY } from '../../../__tests__/support/dates';
+import { listQueueRows } from '../../../__tests__/support/syncedRows';
 import {
   createEntry,
   encodeMessage,
@@ -14,7 +16,6 @@ import {
   FOOD,
   getEntryId,
   saveExpenseCategory,
-  TODAY,
   WATER,
 } from '../../../__tests__/support/watch';
 import { applyWatchMessage } from './applyWatchMessage';
@@ -83,7 +84,7 @@ describe('applyWatchMessage', () => {
   it('queues an entry for the backup', () => {
     applyEntries(createEntry(1));
 
-    expect(store.database.select().from(syncQueue).all()).toMatchObject([
+    expect(listQueueRows(store)).toMatchObject([
       { tableName: 'water_entries', rowId: getEntryId(1), op: 'upsert' },
     ]);
   });

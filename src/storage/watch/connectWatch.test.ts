@@ -2,6 +2,7 @@ import { addWaterEntry, listWaterEntries } from '@/storage/nutrition/waterEntrie
 import { saveProfile } from '@/storage/settings/profile';
 import { eraseMainDatabase } from '@/storage/sync/erase';
 
+import { TODAY } from '../../../__tests__/support/dates';
 import {
   createEntry,
   encodeMessage,
@@ -10,7 +11,6 @@ import {
   saveExpenseCategory,
   saveSteps,
   startPhone,
-  TODAY,
   WATER,
 } from '../../../__tests__/support/watch';
 import { connectWatch } from './connectWatch';

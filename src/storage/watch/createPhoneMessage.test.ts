@@ -10,6 +10,7 @@ import { saveTargets } from '@/storage/settings/targets';
 import type { Store } from '@/storage/store';
 import { eraseMainDatabase } from '@/storage/sync/erase';
 
+import { TODAY } from '../../../__tests__/support/dates';
 import {
   encodeMessage,
   ENGLISH,
@@ -19,7 +20,6 @@ import {
   saveExpenseCategory,
   saveSteps,
   startPhone,
-  TODAY,
 } from '../../../__tests__/support/watch';
 import erasedPhoneMessage from '../../../targets/watch-tests/Fixtures/phone-message-erased.json';
 import phoneMessage from '../../../targets/watch-tests/Fixtures/phone-message.json';
