@@ -14,23 +14,19 @@ const EXAMPLE_BARCODES = {
 
 export function CameraControls({ services: { camera } }: ControlsProps): ReactElement {
   return (
-    <ControlGroup title="Camera">
-      <StateSelect
-        label="Camera permission"
-        options={['undetermined', ...PROMPT_ANSWERS]}
-        state={camera.permission}
-      />
-      <StateSelect
-        label="Camera prompt answer"
-        options={PROMPT_ANSWERS}
-        state={camera.promptAnswer}
-      />
-      <StateCheckbox label="Camera starts" state={camera.isAvailable} />
+    <ControlGroup title="Camera" icon="barcode" hint="Open the scanner first" isInitiallyOpen>
       {Object.entries(EXAMPLE_BARCODES).map(([name, barcode]) => (
         <button key={barcode} title={barcode} onClick={() => camera.scanBarcode(barcode)}>
           Scan {name}
         </button>
       ))}
+      <StateSelect
+        label="Permission"
+        options={['undetermined', ...PROMPT_ANSWERS]}
+        state={camera.permission}
+      />
+      <StateSelect label="Prompt answer" options={PROMPT_ANSWERS} state={camera.promptAnswer} />
+      <StateCheckbox label="Camera starts" state={camera.isAvailable} />
     </ControlGroup>
   );
 }

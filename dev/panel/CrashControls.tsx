@@ -4,7 +4,7 @@ import { ControlGroup, StateCheckbox, useFakeValue, type ControlsProps } from '.
 
 export function CrashControls({ services: { crashReporter } }: ControlsProps): ReactElement {
   return (
-    <ControlGroup title="Crash reports">
+    <ControlGroup title="Crash reports" icon="bug" hint="Errors and breadcrumbs">
       <StateCheckbox label="Crash on the next navigation" state={crashReporter.shouldCrash} />
       <p>
         Reported errors <span>{useFakeValue(crashReporter.errors).length}</span>

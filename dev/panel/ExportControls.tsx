@@ -19,7 +19,7 @@ export function ExportControls({ services: { fileSharing } }: ControlsProps): Re
   }, [sharedFile]);
 
   return (
-    <ControlGroup title="Export">
+    <ControlGroup title="Export" icon="share" hint="Arrives as a download">
       <StateSelect label="Export failure" options={SHARING_FAILURES} state={fileSharing.failure} />
       <p>
         Last shared file <span>{sharedFile?.fileName}</span>

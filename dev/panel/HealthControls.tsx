@@ -21,7 +21,7 @@ export function HealthControls({ services }: ControlsProps): ReactElement {
   }
 
   return (
-    <ControlGroup title="Health">
+    <ControlGroup title="Health" icon="heart" hint="Platform, access and data">
       <StateSelect
         label="Platform"
         options={['appleHealth', 'healthConnect']}

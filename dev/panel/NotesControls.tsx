@@ -15,7 +15,7 @@ import {
 export function NotesControls({ services }: ControlsProps): ReactElement {
   const { unlockMethod, promptAnswer, promptCount } = services.biometricAuthenticator;
   return (
-    <ControlGroup title="Notes">
+    <ControlGroup title="Notes" icon="lock-closed" hint="Biometrics and key">
       <StateSelect label="Unlock method" options={UNLOCK_METHODS} state={unlockMethod} />
       <StateSelect label="Prompt answer" options={PROMPT_ANSWERS} state={promptAnswer} />
       <StateCheckbox label="Build has SQLCipher" state={services.notesDatabase.hasCipher} />

@@ -9,14 +9,14 @@ const MAX_LISTED_COUNT = 5;
 export function ReminderControls({ services: { notifier } }: ControlsProps): ReactElement {
   const pending = useFakeValue(notifier.pending);
   return (
-    <ControlGroup title="Reminders">
+    <ControlGroup title="Reminders" icon="notifications" hint="Pending notifications">
       <StateSelect
-        label="Notification permission"
+        label="Permission"
         options={['undetermined', 'granted', 'denied']}
         state={notifier.permission}
       />
       <StateSelect
-        label="Answer to the prompt"
+        label="Prompt answer"
         options={['granted', 'denied']}
         state={notifier.promptAnswer}
       />

@@ -71,7 +71,7 @@ function MailReader({ apiUrl }: { apiUrl: string }): ReactElement {
 
 export function ServerControls({ services: { apiUrl } }: ControlsProps): ReactElement {
   return (
-    <ControlGroup title="Server">
+    <ControlGroup title="Server" icon="cloud" hint="Login, mail and failures" isInitiallyOpen>
       <p>
         Test login <span>{TEST_LOGIN.email}</span>
       </p>

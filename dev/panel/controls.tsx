@@ -1,4 +1,7 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { useSyncExternalStore, type PropsWithChildren, type ReactElement } from 'react';
+
+import type { IconName } from '@/constants/icons';
 
 import type { FakeServices } from '../fakes/createFakeServices';
 import type { FakeState } from '../fakes/FakeState';
@@ -11,14 +14,30 @@ export function useFakeValue<Value>(state: FakeState<Value>): Value {
   return useSyncExternalStore(state.subscribe, state.getValue);
 }
 
+interface GroupProps extends PropsWithChildren {
+  title: string;
+  icon: IconName;
+  hint: string;
+  isInitiallyOpen?: boolean;
+}
+
 export function ControlGroup({
   title,
+  icon,
+  hint,
+  isInitiallyOpen,
   children,
-}: PropsWithChildren<{ title: string }>): ReactElement {
+}: GroupProps): ReactElement {
   return (
     <section aria-label={title}>
-      <h2>{title}</h2>
-      {children}
+      <details open={isInitiallyOpen}>
+        <summary>
+          <Ionicons name={icon} size={16} color="var(--panel-accent)" aria-hidden />
+          <h2>{title}</h2>
+          <small>{hint}</small>
+        </summary>
+        <div className="panel-controls">{children}</div>
+      </details>
     </section>
   );
 }

@@ -5,10 +5,12 @@
 }
 
 .phone {
+  position: relative;
   display: flex;
   flex: 1;
   min-width: 0;
   overflow: clip;
+  user-select: none;
 }
 
 /* A browser scrolls clipped views to reveal a focused field; a phone does not. */
@@ -16,8 +18,31 @@
   overflow: clip !important;
 }
 
-.panel {
-  display: none;
+/* Gives react-native-web's switch (track, thumb, input) the shape of a phone's. */
+.phone div:has(> [role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+}
+
+.phone div:has(> [role='switch']) > :first-child {
+  height: 100%;
+  border-radius: 16px !important;
+}
+
+.phone div:has(> [role='switch']:not(:checked)) > :first-child {
+  opacity: 0.35;
+}
+
+.phone div:has(+ [role='switch']) {
+  width: 27px !important;
+  height: 27px !important;
+  margin: 2px !important;
+  background: #fff !important;
+  box-shadow: 0 1px 3px rgb(0 0 0 / 25%) !important;
+}
+
+.phone div:has(+ [role='switch']:checked) {
+  margin-left: -29px !important;
 }
 
 @media (min-width: 800px) {
@@ -27,72 +52,53 @@
   }
 
   .preview {
+    --preview-height: min(844px, 100vh - 40px);
     align-items: center;
     justify-content: center;
-    gap: 32px;
-    background: #8b9099;
-  }
-
-  .phone,
-  .panel {
-    flex: none;
-    box-sizing: border-box;
-    height: min(844px, 100vh - 24px);
+    gap: clamp(24px, 4vw, 56px);
+    background: #e6e9ee;
   }
 
   .phone {
+    flex: none;
     width: 390px;
-    border-radius: 44px;
-    box-shadow: 0 12px 40px rgb(0 0 0 / 30%);
+    height: var(--preview-height);
+    border-radius: 46px;
+    box-shadow:
+      0 0 0 8px #111113,
+      0 0 0 10px #55565c,
+      0 16px 48px rgb(0 0 0 / 30%);
   }
 
-  .panel {
-    display: block;
-    width: 340px;
-    padding: 4px 20px 20px;
-    overflow-y: auto;
-    border-radius: 20px;
-    background: #fff;
-    color: #1a1a2e;
-    font:
-      13px/1.4 Inter_400Regular,
-      system-ui,
-      sans-serif;
+  /* The camera cutout and the home indicator. */
+  .phone::before,
+  .phone::after {
+    content: '';
+    position: absolute;
+    left: 50%;
+    z-index: 1;
+    border-radius: 16px;
+    translate: -50%;
+    pointer-events: none;
   }
 
-  .panel section {
-    display: flex;
-    flex-wrap: wrap;
-    gap: 6px;
+  .phone::before {
+    top: 10px;
+    width: 104px;
+    height: 28px;
+    background: #000;
   }
 
-  .panel h2 {
-    width: 100%;
-    margin: 20px 0 2px;
-    color: #5f6673;
-    font:
-      12px Inter_600SemiBold,
-      system-ui,
-      sans-serif;
-    letter-spacing: 0.6px;
-    text-transform: uppercase;
+  .phone::after {
+    bottom: 8px;
+    width: 134px;
+    height: 5px;
+    background: #8e8e93;
   }
+}
 
-  .panel label,
-  .panel p {
-    display: flex;
-    align-items: center;
-    justify-content: space-between;
-    width: 100%;
-    margin: 0;
-  }
-
-  .panel :where(button, select, input) {
-    padding: 6px 10px;
-    border: 1px solid #e5e7eb;
-    border-radius: 8px;
-    background: #eff1f4;
-    color: inherit;
-    font: inherit;
+@media (min-width: 800px) and (prefers-color-scheme: dark) {
+  .preview {
+    background: #121214;
   }
 }

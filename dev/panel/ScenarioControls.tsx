@@ -1,0 +1,16 @@
+import type { ReactElement } from 'react';
+
+import { SCENARIOS } from '../scenarios/applyScenario';
+import { ControlGroup } from './controls';
+
+export function ScenarioControls(): ReactElement {
+  return (
+    <ControlGroup title="Scenario" icon="albums" hint="Replaces your data" isInitiallyOpen>
+      {SCENARIOS.map((scenario) => (
+        <button key={scenario} onClick={() => location.assign(`/?scenario=${scenario}`)}>
+          {scenario.replace('-', ' ')}
+        </button>
+      ))}
+    </ControlGroup>
+  );
+}
