@@ -6,6 +6,7 @@ import { HealthStep } from '@/components/health/HealthStep';
 import { TargetsStep } from '@/components/onboarding/TargetsStep';
 import { UnitsStep } from '@/components/onboarding/UnitsStep';
 import { WelcomeStep } from '@/components/onboarding/WelcomeStep';
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { useCompleteOnboarding } from '@/hooks/onboarding/useOnboarding';
 import { useHardwareBack } from '@/hooks/useHardwareBack';
 
@@ -29,11 +30,14 @@ export default function OnboardingScreen(): ReactElement {
   useHardwareBack(isFocused && stepIndex > 0, showPreviousStep);
 
   return (
-    <Step
-      stepIndex={stepIndex}
-      stepCount={STEPS.length}
-      onBack={showPreviousStep}
-      onContinue={showNextStep}
-    />
+    <>
+      <Step
+        stepIndex={stepIndex}
+        stepCount={STEPS.length}
+        onBack={showPreviousStep}
+        onContinue={showNextStep}
+      />
+      <DoubleTapGuard key={stepIndex} />
+    </>
   );
 }

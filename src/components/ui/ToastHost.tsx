@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -9,6 +9,7 @@ import { useSheetEntries } from '@/context/sheets';
 import { useShowToast, useVisibleToast } from '@/context/toast';
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight';
 
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -22,6 +23,8 @@ export function ToastHost(): ReactElement | null {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardHeight();
   const isSheetOpen = useSheetEntries().some((entry) => !entry.isClosing);
+  const [wasUndone, setWasUndone] = useState(false);
+  if (toast && wasUndone) setWasUndone(false);
 
   useEffect(() => {
     if (!toast) return;
@@ -35,7 +38,7 @@ export function ToastHost(): ReactElement | null {
     if (isSheetOpen) showToast(null);
   }, [isSheetOpen, showToast]);
 
-  if (!toast) return null;
+  if (!toast) return wasUndone ? <DoubleTapGuard /> : null;
   const { message, onUndo } = toast;
   const position = isSheetOpen
     ? { top: insets.top + 8 }
@@ -55,7 +58,9 @@ export function ToastHost(): ReactElement | null {
           color="onToast"
           role="status"
           numberOfLines={3}
-          className="my-3 mr-3 flex-1"
+          suppressHighlighting
+          onPress={() => showToast(null)}
+          className="flex-1 py-3.5 pr-3"
         >
           {message}
         </Text>
@@ -64,6 +69,7 @@ export function ToastHost(): ReactElement | null {
             accessibilityLabel={t('common.undo')}
             onPress={() => {
               showToast(null);
+              setWasUndone(true);
               onUndo();
             }}
             className="justify-center self-stretch pl-1 pr-4"

@@ -1,6 +1,7 @@
 import { useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { DoubleTapGuard } from '@/components/ui/DoubleTapGuard';
 import { SHEET_ANIMATION_MS } from '@/constants/layout';
 import { CurrentSheetContext, useSheetEntries, useSheets, type SheetEntry } from '@/context/sheets';
 
@@ -21,8 +22,7 @@ function SheetLayer({ entry, isTop }: { entry: SheetEntry; isTop: boolean }): Re
   return (
     <View className="absolute inset-0" aria-hidden={!isTop}>
       <CurrentSheetContext value={currentSheet}>{element}</CurrentSheetContext>
-      {/* Absorbs the second tap of a double tap on the button that closed the sheet. */}
-      {isClosing && <View className="absolute inset-0" collapsable={false} />}
+      <DoubleTapGuard key={isClosing ? 'closing' : 'opening'} />
     </View>
   );
 }
