@@ -6,8 +6,7 @@ import { Card } from '@/components/ui/Card';
 import { CardHeader } from '@/components/ui/CardHeader';
 import { DividedList } from '@/components/ui/DividedList';
 import { Icon } from '@/components/ui/Icon';
-import { IconBadge } from '@/components/ui/IconBadge';
-import { ListRow } from '@/components/ui/ListRow';
+import { LinkCard } from '@/components/ui/LinkCard';
 import { Touchable } from '@/components/ui/Touchable';
 import { isHabitDue } from '@/domain/habitSchedules';
 import { useHabitStatuses } from '@/hooks/habits/useHabitChecks';
@@ -28,15 +27,13 @@ export function DueHabitsCard({ date }: { date: string }): ReactElement {
 
   if (statuses.length === 0) {
     return (
-      <Card padding="rows">
-        <ListRow
-          leading={<IconBadge icon="repeat" color="steps" />}
-          title={t('habits.title')}
-          subtitle={t(allStatuses.length === 0 ? 'habits.noneCreated' : 'habits.noneDue')}
-          hasChevron
-          onPress={openGoalsTab}
-        />
-      </Card>
+      <LinkCard
+        icon="repeat"
+        color="steps"
+        title={t('habits.title')}
+        subtitle={t(allStatuses.length === 0 ? 'habits.noneCreated' : 'habits.noneDue')}
+        onPress={openGoalsTab}
+      />
     );
   }
 

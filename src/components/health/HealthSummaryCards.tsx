@@ -3,11 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Card } from '@/components/ui/Card';
-import { Icon } from '@/components/ui/Icon';
-import { IconBadge } from '@/components/ui/IconBadge';
-import { Text } from '@/components/ui/Text';
-import { Touchable } from '@/components/ui/Touchable';
+import { LinkCard } from '@/components/ui/LinkCard';
 import type { HealthStatus } from '@/domain/health/status';
 import { useLatestHealthSample } from '@/hooks/health/useHealthSamples';
 import { useHealthStatus, useShownHealthTypes } from '@/hooks/health/useHealthStatus';
@@ -19,24 +15,9 @@ import { SleepSummaryCard } from './sleep/SleepSummaryCard';
 
 const CONNECTABLE_STATUSES: HealthStatus[] = ['disconnected', 'denied', 'installRequired'];
 
-function HealthTabLink({ title, subtitle }: { title: string; subtitle: string }): ReactElement {
+function HealthTabLink(texts: { title: string; subtitle: string }): ReactElement {
   return (
-    <Card padding="none">
-      <Touchable
-        accessibilityLabel={`${title}, ${subtitle}`}
-        onPress={() => router.navigate('/health')}
-        className="flex-row items-center gap-3 p-4"
-      >
-        <IconBadge icon="heart" color="training" size={42} />
-        <View className="flex-1">
-          <Text weight="semibold">{title}</Text>
-          <Text variant="detail" color="muted">
-            {subtitle}
-          </Text>
-        </View>
-        <Icon name="chevron-forward" size={16} color="muted" />
-      </Touchable>
-    </Card>
+    <LinkCard icon="heart" color="training" onPress={() => router.navigate('/health')} {...texts} />
   );
 }
 
