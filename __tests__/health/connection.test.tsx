@@ -79,6 +79,22 @@ it('says where to check the access when Apple Health reads as empty', async () =
   expect(await screen.findByText(/tap your picture, then Apps, then Rundum/)).toBeVisible();
 });
 
+it.each([
+  { permission: 'some', expectedCount: 1 },
+  { permission: 'all', expectedCount: 0 },
+] as const)(
+  'hints at a hidden denial $expectedCount times when Apple Health delivers $permission types',
+  async ({ permission, expectedCount }) => {
+    const { services } = await renderApp({ path: '/health' });
+    services.healthSource.permission.setValue(permission);
+
+    await pressControl('Connect to Apple Health');
+
+    await findButton('Refresh');
+    expect(screen.queryAllByText(/^Missing a value/)).toHaveLength(expectedCount);
+  },
+);
+
 it('names the types that Health Connect does not share', async () => {
   await renderHealthConnect((source) => source.permission.setValue('some'));
 

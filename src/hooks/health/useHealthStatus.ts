@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useConnectionValue } from '@/context/health';
 import { useServices } from '@/context/services';
-import type { HealthType } from '@/domain/health/samples';
+import { HEALTH_TYPES, type HealthType } from '@/domain/health/samples';
 import { getHealthStatus, type HealthStatusInput, type HealthStatus } from '@/domain/health/status';
 import { useDeviceValue } from '@/hooks/useStoreQuery';
 import { findLastReadAt, hasCachedSamples } from '@/storage/health/cache';
@@ -35,6 +35,13 @@ function useCacheStatus(): Pick<HealthStatusInput, 'hasCompletedRead' | 'hasCach
 export function useShownHealthTypes(): HealthType[] {
   const grantedTypes = useGrantedHealthTypes() ?? [];
   return useCacheStatus().hasCachedSamples ? grantedTypes : [];
+}
+
+/** The types for which the platform has delivered no sample. */
+export function useEmptyHealthTypes(): HealthType[] {
+  return useHealthQuery(['emptyHealthTypes'], [cachedHealthSamples], ({ cache }) =>
+    HEALTH_TYPES.filter((type) => cache === null || !hasCachedSamples(cache, type)),
+  );
 }
 
 export function useHealthStatus(): HealthStatus {

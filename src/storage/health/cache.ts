@@ -63,8 +63,11 @@ export function clearCachedTypes(cache: Store, types: readonly HealthType[]): vo
   });
 }
 
-export function hasCachedSamples(cache: Store): boolean {
-  return cache.database.select().from(cachedHealthSamples).limit(1).all().length > 0;
+/** Without `type`, whether there is a sample of any type. */
+export function hasCachedSamples(cache: Store, type?: HealthType): boolean {
+  const condition = type && eq(cachedHealthSamples.type, type);
+  const rows = cache.database.select().from(cachedHealthSamples).where(condition).limit(1).all();
+  return rows.length > 0;
 }
 
 export function findLastReadAt(cache: Store): number | null {

@@ -8,6 +8,7 @@ import { Text } from '@/components/ui/Text';
 import { useServices } from '@/context/services';
 import { toLocalDate } from '@/domain/dates';
 import {
+  useEmptyHealthTypes,
   useHealthPlatformName,
   useHealthStatus,
   useLastHealthReadAt,
@@ -36,6 +37,7 @@ export function ConnectionFooter(): ReactElement | null {
   const status = useHealthStatus();
   const statusMessage = useHealthStatusMessage();
   const hidesDenials = useServices().healthSource.getPlatform() === 'appleHealth';
+  const hasEmptyTypes = useEmptyHealthTypes().length > 0;
   const lastReadAt = useLastHealthReadAt();
   if (lastReadAt === null) return null;
 
@@ -43,7 +45,7 @@ export function ConnectionFooter(): ReactElement | null {
   return (
     <>
       {status === 'partial' && <AccessNotice message={statusMessage} />}
-      {status === 'connected' && hidesDenials && (
+      {status === 'connected' && hidesDenials && hasEmptyTypes && (
         <AccessNotice message={t('health.hiddenDenialHint')} />
       )}
       <View className="items-center pt-2">
