@@ -49,6 +49,15 @@ it('shows a new goal at 0%', async () => {
   expect(getCard('€0 of €5,000, 0%')).toBeOnTheScreen();
 });
 
+it('takes back an update with Undo', async () => {
+  await renderGoalsTab();
+  await saveEntry('Add', '500');
+
+  await pressControl('Undo');
+
+  expect(getCard('€3,200 of €5,000, 64%')).toBeOnTheScreen();
+});
+
 it('explains that the target must differ from the start, and saves nothing', async () => {
   const { store } = await renderApp({ path: '/goals' });
 

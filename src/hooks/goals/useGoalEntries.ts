@@ -4,6 +4,7 @@ import { useServices } from '@/context/services';
 import type { AppliedGoalEntry, GoalEntry, GoalEntryInput } from '@/domain/goalEntries';
 import { isGoalAchieved, type Goal } from '@/domain/goals';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
+import { useLogConfirmation } from '@/hooks/useLogConfirmation';
 import { useStoreQuery } from '@/hooks/useStoreQuery';
 import { useStoreWrite } from '@/hooks/useStoreWrite';
 import {
@@ -21,25 +22,35 @@ export function useGoalEntries(goal: Goal): AppliedGoalEntry[] {
   );
 }
 
+interface SaveResult {
+  addedEntry: GoalEntry | null;
+  currentValue: number;
+}
+
 /** Updates the entry `entryId` or adds one, and calls `onAchieved` if that achieves the goal. */
 export function useSaveGoalEntry(
   goal: Goal,
   entryId: string | undefined,
   onAchieved: () => void,
 ): (input: GoalEntryInput) => boolean {
+  const { t } = useTranslation();
   const { systemUi } = useServices();
   const writeStore = useStoreWrite();
+  const confirmLogged = useLogConfirmation(goalEntries);
 
-  function writeEntry(store: Store, input: GoalEntryInput): Goal {
+  function writeEntry(store: Store, input: GoalEntryInput): SaveResult {
     if (entryId) updateGoalEntry(store, entryId, input);
-    else addGoalEntry(store, goal.id, input);
-    return { ...goal, currentValue: readCurrentValue(store, goal) };
+    const addedEntry = entryId ? null : addGoalEntry(store, goal.id, input);
+    return { addedEntry, currentValue: readCurrentValue(store, goal) };
   }
 
-  function confirmEntry(updatedGoal: Goal): void {
-    const isNewlyAchieved = isGoalAchieved(updatedGoal) && !isGoalAchieved(goal);
-    systemUi.playHaptic(isNewlyAchieved ? 'success' : 'light');
-    if (isNewlyAchieved) onAchieved();
+  function confirmEntry({ addedEntry, currentValue }: SaveResult): void {
+    if (isGoalAchieved({ ...goal, currentValue }) && !isGoalAchieved(goal)) {
+      systemUi.playHaptic('success');
+      onAchieved();
+    } else if (addedEntry) {
+      confirmLogged([addedEntry], t('goals.entry.logged', { title: goal.title }));
+    }
   }
 
   return (input) => writeStore((store) => writeEntry(store, input), confirmEntry);

@@ -40,6 +40,7 @@ export const goals: typeof en.goals = {
     modes: { add: 'Plus', subtract: 'Minus', set: 'Neuer Stand' },
     amount: 'Wert',
     superseded: 'Ein späterer Eintrag legt den Stand fest. Dieser hier ändert nur den Verlauf.',
+    logged: 'Für „{{title}}“ eingetragen',
     deleted: 'Eintrag gelöscht',
     achievedTitle: 'Ziel erreicht',
     achievedMessage: 'Von {{start}} auf {{target}}',

@@ -37,6 +37,7 @@ export const goals = {
     modes: { add: 'Add', subtract: 'Subtract', set: 'Set value' },
     amount: 'Value',
     superseded: 'A later entry sets the value, so this one changes only the history.',
+    logged: '“{{title}}” updated',
     deleted: 'Entry deleted',
     achievedTitle: 'Goal achieved',
     achievedMessage: 'From {{start}} to {{target}}',
