@@ -28,6 +28,33 @@ it('logs 250 ml with one tap on Today', async () => {
   expect(screen.getByRole('button', { name: 'Water: 250 of 2,500 ml' })).toBeVisible();
 });
 
+it('names the day in the confirmation when it is not today', async () => {
+  await renderApp();
+  await pressControl('Previous day');
+
+  await pressControl('Add 250 ml of water');
+
+  expect(screen.getByText('Yesterday: 250 ml of water added')).toBeOnTheScreen();
+});
+
+it('dismisses the confirmation on a tap', async () => {
+  await renderApp();
+  await pressControl('Add 250 ml of water');
+
+  await pressControl('250 ml of water added', 'status');
+
+  expect(screen.queryByRole('status')).toBeNull();
+});
+
+it('shows no time for an entry that was added on a later day', async () => {
+  await renderApp({ path: '/nutrition' });
+  await pressControl('Previous day');
+
+  await pressControl('Add 250 ml of water');
+
+  expect(screen.getByLabelText('250 ml')).toBeOnTheScreen();
+});
+
 it('logs on the new day after midnight', async () => {
   const { services, store } = await renderApp({ now: `${TODAY}T23:50:00`, arrange: addWaterToday });
   await runAndFlush(() => services.clock.setTime(Date.parse('2027-01-23T08:00:00')));

@@ -8,6 +8,7 @@ import { Card } from '@/components/ui/Card';
 import { CardHeader } from '@/components/ui/CardHeader';
 import { Text } from '@/components/ui/Text';
 import { useSheets } from '@/context/sheets';
+import { toLocalDate } from '@/domain/dates';
 import { QUICK_WATER_AMOUNTS_ML } from '@/domain/water';
 import { useWaterActions, useWaterEntries, useWaterProgress } from '@/hooks/nutrition/useWater';
 import { useProfile } from '@/hooks/settings/useProfile';
@@ -54,7 +55,7 @@ export function WaterCard({ date }: { date: string }): ReactElement {
         <EntryRow
           key={entry.id}
           title={formatVolume(entry.amountMl)}
-          value={formatTime(entry.createdAt)}
+          value={toLocalDate(entry.createdAt) === date ? formatTime(entry.createdAt) : undefined}
           valueColor="muted"
           origin={entry.origin}
           onPress={() => openSheet(<WaterEntrySheet date={date} entry={entry} />)}
