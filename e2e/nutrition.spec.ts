@@ -72,6 +72,31 @@ test('a new food takes three taps from Today and the return key', async ({ app, 
   await expect(app.getText('Lunch · 500 kcal · 17 g protein')).toBeVisible();
 });
 
+test('a new food takes five taps from Today when it starts as a search', async ({ app, page }) => {
+  await app.openScenario({ scenario: 'demo' });
+
+  await app.pressControl('Add food');
+  await app.pressControl('Search your foods', 'textbox');
+  await page.keyboard.type('Pretzel\n');
+  await expect(app.getControl('Calories per 100 g', 'textbox')).toBeFocused();
+  await page.keyboard.type('300');
+  await fillFoodForm(app, { proteinPer100: '9', amount: '80' });
+  await app.pressControl('Add to lunch');
+
+  await expect(app.getControl('Pretzel, 80 g · 240 kcal')).toBeVisible();
+});
+
+test('the pager stays on its page when the width changes', async ({ app, page }) => {
+  await app.openScenario({ path: '/nutrition' });
+  await app.pressControl(/^Page 1 of 4/);
+  const chart = app.getControl(/^Calories · 7 days/);
+  await expect(chart).toBeInViewport({ ratio: 1 });
+
+  await page.setViewportSize({ width: 320, height: 844 });
+
+  await expect(chart).toBeInViewport({ ratio: 1 });
+});
+
 test('a swipe on an entry reveals Delete', async ({ app, page }) => {
   await app.openScenario({ scenario: 'demo', path: '/nutrition' });
   const { x, y, width, height } = (await app.getControl(/^Rolled oats/).boundingBox())!;

@@ -7,7 +7,7 @@ import { saveTargets } from '@/storage/settings/targets';
 import type { Store } from '@/storage/store';
 
 import { addTestFood } from '../support/foods';
-import { pressControl, renderApp, typeText } from '../support/renderApp';
+import { pressControl, renderApp, runAndFlush, typeText } from '../support/renderApp';
 
 const TODAY = '2027-01-22';
 const YESTERDAY = '2027-01-21';
@@ -76,6 +76,21 @@ describe('Add food', () => {
 
     expect(screen.getAllByLabelText(/^Add \d+ g/)[0]).toHaveAccessibleName('Add 90 g of Rye bread');
   });
+
+  it.each([
+    { time: '2027-01-22T22:10:00', expectedMeal: 'Dinner' },
+    { time: '2027-01-23T07:00:00', expectedMeal: 'Breakfast' },
+  ])(
+    'opened at 21:50, selects $expectedMeal on resuming at $time',
+    async ({ time, expectedMeal }) => {
+      const { services } = await renderApp({ path, now: '2027-01-22T21:50:00' });
+      await runAndFlush(() => services.clock.setTime(Date.parse(time)));
+
+      await runAndFlush(() => services.appState.setStatus('active'));
+
+      expect(screen.getByRole('radio', { name: expectedMeal })).toBeChecked();
+    },
+  );
 
   it('previews the typed amount', async () => {
     await renderApp({ path, arrange: logBreadYesterday });

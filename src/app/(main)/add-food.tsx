@@ -12,7 +12,8 @@ import { NewFoodSheet } from '@/components/nutrition/forms/NewFoodSheet';
 import { MealPicker } from '@/components/nutrition/meals/MealPicker';
 import { Text } from '@/components/ui/Text';
 import { useSheets } from '@/context/sheets';
-import { EMPTY_FOOD_DRAFT } from '@/domain/foods';
+import { EMPTY_FOOD_DRAFT, searchFoods } from '@/domain/foods';
+import { useRankedFoods } from '@/hooks/nutrition/useFoods';
 import { useMealSelection } from '@/hooks/nutrition/useMealSelection';
 import { useFormatter } from '@/hooks/useFormatter';
 
@@ -23,12 +24,17 @@ export default function AddFoodScreen(): ReactElement {
   const { date, meal, setMeal } = useMealSelection();
   const [searchText, setSearchText] = useState('');
   const query = searchText.trim();
+  const foods = searchFoods(useRankedFoods(), query);
 
   function createFood(): void {
     const draft = { ...EMPTY_FOOD_DRAFT, name: query };
     openSheet(
       <NewFoodSheet draft={draft} date={date} meal={meal} onLogged={() => setSearchText('')} />,
     );
+  }
+
+  function submitSearch(): void {
+    if (foods.length === 0) createFood();
   }
 
   function openScanner(): void {
@@ -51,10 +57,11 @@ export default function AddFoodScreen(): ReactElement {
         <MealPicker value={meal} onChange={setMeal} />
         <MealSummary date={date} meal={meal} />
       </View>
-      <FoodList query={query} onCreateFood={createFood} date={date} meal={meal} />
+      <FoodList foods={foods} query={query} onCreateFood={createFood} date={date} meal={meal} />
       <FoodSearchBar
         searchText={searchText}
         onChangeSearchText={setSearchText}
+        onSubmitSearch={submitSearch}
         onCreateFood={createFood}
         onScan={openScanner}
       />

@@ -6,10 +6,9 @@ import { CardList } from '@/components/ui/CardList';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListHeading } from '@/components/ui/ListHeading';
 import { PillButton } from '@/components/ui/PillButton';
-import { searchFoods, type RankedFood } from '@/domain/foods';
+import type { RankedFood } from '@/domain/foods';
 import type { DatedMeal } from '@/domain/nutrition';
 import { useMealEntries } from '@/hooks/nutrition/useFoodEntries';
-import { useRankedFoods } from '@/hooks/nutrition/useFoods';
 
 import { FoodRow } from './FoodRow';
 
@@ -36,14 +35,12 @@ function EmptyFoodList({ query, onCreateFood }: SearchProps): ReactElement {
   );
 }
 
-export function FoodList({
-  query,
-  onCreateFood,
-  date,
-  meal,
-}: SearchProps & DatedMeal): ReactElement {
+interface Props extends SearchProps, DatedMeal {
+  foods: readonly RankedFood[];
+}
+
+export function FoodList({ foods, query, onCreateFood, date, meal }: Props): ReactElement {
   const { t } = useTranslation();
-  const foods = searchFoods(useRankedFoods(), query);
   const loggedFoodIds = new Set(useMealEntries({ date, meal }).map((entry) => entry.foodId));
   const listRef = useRef<FlatList<RankedFood>>(null);
 

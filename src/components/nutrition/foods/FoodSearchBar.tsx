@@ -12,13 +12,14 @@ import { useIsCompact } from '@/hooks/useIsCompact';
 interface Props {
   searchText: string;
   onChangeSearchText: (text: string) => void;
+  onSubmitSearch: () => void;
   onCreateFood: () => void;
   onScan: () => void;
 }
 
 /** Floats over the list. The buttons drop their labels when the field needs the room. */
 export function FoodSearchBar(props: Props): ReactElement {
-  const { searchText, onChangeSearchText, onCreateFood, onScan } = props;
+  const { searchText, onChangeSearchText, onSubmitSearch, onCreateFood, onScan } = props;
   const { t } = useTranslation();
   const { background } = useColors();
   const isLabelHidden = useIsCompact() || searchText !== '';
@@ -34,6 +35,7 @@ export function FoodSearchBar(props: Props): ReactElement {
         accessibilityLabel={t('nutrition.searchLabel')}
         value={searchText}
         onChange={onChangeSearchText}
+        onSubmitEditing={onSubmitSearch}
         className="flex-1"
       />
       <Button

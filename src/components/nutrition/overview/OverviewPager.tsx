@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
@@ -21,6 +21,14 @@ export function OverviewPager({ date }: { date: string }): ReactElement {
   const windowWidth = useWindowDimensions().width;
   const pageWidth = width || windowWidth;
   const pageCount = PAGES.length;
+
+  // The scroll offset is in points, so it is between two pages after the width has changed.
+  const alignPage = useEffectEvent(() =>
+    scrollRef.current?.scrollTo({ x: pageIndex * pageWidth, animated: false }),
+  );
+  useEffect(() => {
+    alignPage();
+  }, [pageWidth]);
 
   function handleScroll(offsetX: number): void {
     setPageIndex(clampNumber(Math.round(offsetX / pageWidth), 0, pageCount - 1));
