@@ -1,4 +1,6 @@
 import '@expo/metro-runtime';
+// Must precede expo-router, which reads the address when it loads and writes it back later.
+import './browser/urlParameters';
 
 import { registerApp } from '@/registerApp';
 

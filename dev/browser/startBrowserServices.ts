@@ -7,6 +7,7 @@ import type { DeviceLocale } from '@/domain/profile';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import type { FakeStorage } from '../fakes/FakeDevice';
 import { applyScenario, isScenario } from '../scenarios/applyScenario';
+import { URL_PARAMETERS } from './urlParameters';
 
 const DEFAULT_API_URL = 'http://127.0.0.1:8080';
 const CURRENCIES_BY_REGION: Record<string, string> = { US: 'USD', GB: 'GBP', CH: 'CHF', JP: 'JPY' };
@@ -42,23 +43,10 @@ function getBrowserLocale(): DeviceLocale {
   };
 }
 
-/** Removes the parameter from the address, so that a reload keeps the data. */
-function consumeUrlParameter(name: string): string | null {
-  const url = new URL(location.href);
-  const value = url.searchParams.get(name);
-  url.searchParams.delete(name);
-  history.replaceState(null, '', url);
-  return value;
-}
-
 /** Creates the fakes on the browser's storage and applies the URL parameters in dev/README.md. */
 export async function startBrowserServices(): Promise<FakeServices> {
-  const scenario = consumeUrlParameter('scenario');
-  // A "+" in a UTC offset arrives as a space.
-  const now = Date.parse(consumeUrlParameter('now')?.replace(' ', '+') ?? '');
-  const apiUrl = consumeUrlParameter('api') ?? values.get('apiUrl') ?? DEFAULT_API_URL;
-  const dayCount = Number(consumeUrlParameter('days')) || undefined;
-  const seed = Number(consumeUrlParameter('seed')) || undefined;
+  const { scenario, now, dayCount, seed } = URL_PARAMETERS;
+  const apiUrl = URL_PARAMETERS.apiUrl ?? values.get('apiUrl') ?? DEFAULT_API_URL;
 
   if (isScenario(scenario)) {
     localStorage.clear();
