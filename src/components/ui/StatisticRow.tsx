@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { useIsCompact } from '@/hooks/useIsCompact';
+
 import { Text } from './Text';
 
 export interface Statistic {
@@ -12,6 +14,7 @@ export interface Statistic {
 
 /** The labelled figures under a chart. They wrap rather than truncate. */
 export function StatisticRow({ statistics }: { statistics: readonly Statistic[] }): ReactElement {
+  const valueVariant = useIsCompact() ? 'label' : 'body';
   return (
     <View className="flex-row flex-wrap gap-x-4 gap-y-2 border-t border-border pt-3">
       {statistics.map(({ label, value, detail }) => (
@@ -19,7 +22,9 @@ export function StatisticRow({ statistics }: { statistics: readonly Statistic[] 
           <Text variant="detail" color="muted">
             {label}
           </Text>
-          <Text weight="semibold">{value}</Text>
+          <Text variant={valueVariant} weight="semibold">
+            {value}
+          </Text>
           {detail !== undefined && (
             <Text variant="footnote" color="muted">
               {detail}
