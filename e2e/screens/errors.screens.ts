@@ -11,3 +11,14 @@ defineScreens('errors', async ({ app, t, captureScreen }) => {
   await expect(app.getText(t('errors.databaseTitle'))).toBeVisible();
   await captureScreen('error-database');
 });
+
+defineScreens('crash', async ({ app, t, captureScreen }) => {
+  await app.openScenario({ path: '/export' });
+  await app.page.evaluate(() => window.rundum.crashReporter.shouldCrash.setValue(true));
+  await app.pressControl(t('common.back'));
+  await expect(app.getText(t('errors.crashTitle'))).toBeVisible();
+  await captureScreen('error-crash');
+
+  await app.pressControl(t('common.retry'));
+  await expect(app.getControl(t('tabs.today'), 'heading')).toBeVisible();
+});

@@ -1,8 +1,7 @@
+import { matchTitle } from '../support/App';
 import { defineScreens } from '../support/defineScreens';
 
 const LONG_NAME = 'Kraftfahrzeughaftpflichtversicherung und Werkstattrechnungen';
-
-const matchRow = (title: string) => new RegExp(`^${title}, `);
 
 defineScreens('finance overview', async ({ app, t, captureScreen }) => {
   await app.openScenario({ scenario: 'demo', path: '/finance' });
@@ -56,26 +55,26 @@ defineScreens('finance transactions', async ({ app, t, captureScreen }) => {
 
 defineScreens('finance recurring entries', async ({ app, t, captureScreen }) => {
   await app.openScenario({ scenario: 'demo', path: '/finance/recurring' });
-  await app.pressControl(matchRow('Musi[ck]'));
+  await app.pressControl(matchTitle('Musi[ck]'));
   await captureScreen('finance-recurring-menu');
-  await app.pressControl(matchRow(t('finance.recurring.pause')));
+  await app.pressControl(matchTitle(t('finance.recurring.pause')));
 
-  await app.pressControl(matchRow('(Phone|Handy)'));
+  await app.pressControl(matchTitle('(Phone|Handy)'));
   await app.pressControl(t('common.edit'));
-  await app.pressControl(matchRow(t('finance.recurring.end')));
+  await app.pressControl(matchTitle(t('finance.recurring.end')));
   await app.pressControl(t('common.done'));
   await captureScreen('finance-recurring-edit', { isFullLength: true });
   await app.pressControl(t('common.save'));
   await captureScreen('finance-recurring', { isFullLength: true });
 
-  await app.pressControl(matchRow('Internet'));
+  await app.pressControl(matchTitle('Internet'));
   await app.pressControl(t('common.delete'));
   await captureScreen('finance-recurring-delete');
   await app.pressControl(t('common.cancel'));
 
   await app.pressControl(t('finance.recurring.add'));
   await app.typeText(t('finance.amount'), '49');
-  await app.pressControl(matchRow(t('finance.recurring.start')));
+  await app.pressControl(matchTitle(t('finance.recurring.start')));
   await app.pressControl(t('common.previousMonth'));
   await app.pressControl('2026-12-01', 'radio');
   await app.pressControl(t('common.done'));
@@ -87,12 +86,12 @@ defineScreens('finance first use', async ({ app, t, captureScreen }) => {
   await captureScreen('finance-empty');
 
   for (const screen of ['transactions', 'recurring'] as const) {
-    await app.pressControl(matchRow(t(`finance.${screen}.title`)));
+    await app.pressControl(matchTitle(t(`finance.${screen}.title`)));
     await captureScreen(`finance-${screen}-empty`);
     await app.pressControl(t('common.back'));
   }
 
-  await app.pressControl(matchRow(t('finance.categories.title')));
+  await app.pressControl(matchTitle(t('finance.categories.title')));
   await captureScreen('finance-categories');
   await app.pressControl(t('finance.totals.income'), 'radio');
   for (const key of ['salary', 'gifts', 'refunds', 'otherIncome'] as const) {
@@ -116,7 +115,7 @@ defineScreens('finance with the largest amount and name', async ({ app, t, captu
   await app.pressControl(t('finance.iconNames.car'), 'radio');
   await app.pressControl(t('common.save'));
   await app.typeText(t('finance.amount'), '10000000.01');
-  await app.pressControl(matchRow(t('finance.recurring.repeat')));
+  await app.pressControl(matchTitle(t('finance.recurring.repeat')));
   await app.pressControl(t('finance.intervals.weekly'));
   await app.pressControl(t('common.save'));
   await captureScreen('finance-large-error');

@@ -1,3 +1,4 @@
+import { matchTitle } from '../support/App';
 import { defineScreens } from '../support/defineScreens';
 
 const LONG_TITLE =
@@ -68,7 +69,7 @@ defineScreens('goals with history', async ({ app, t, language, captureScreen }) 
 
   await app.pressControl(t('common.more'));
   await captureScreen('goals-menu');
-  await app.pressControl(new RegExp(`^${t('goals.archive.title')},`));
+  await app.pressControl(matchTitle(t('goals.archive.title')));
   await captureScreen('goals-archive');
 
   await app.pressControl(/km( laufen)?,/);

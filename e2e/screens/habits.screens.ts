@@ -1,3 +1,4 @@
+import { matchTitle } from '../support/App';
 import { defineScreens } from '../support/defineScreens';
 
 const LONG_TITLE = 'Jeden Abend zehn Minuten Rückengymnastik und Entspannungsübungen machen';
@@ -5,8 +6,6 @@ const WEEKEND_NAMES = { en: ['Saturday', 'Sunday'], de: ['Samstag', 'Sonntag'] }
 
 defineScreens('new habit', async ({ app, t, language, captureScreen }) => {
   await app.openScenario();
-  await captureScreen('habits-none-on-today', { isFullLength: true });
-
   await app.pressControl(`${t('habits.title')}, ${t('habits.noneCreated')}`);
   await app.pressControl(t('habits.add'));
   await app.pressControl(t('habits.presets.weekend'), 'radio');
@@ -38,6 +37,6 @@ defineScreens('habit with history', async ({ app, t, language, captureScreen }) 
   await app.pressControl(t('common.more'));
   await app.pressControl(t('goals.archive.action'));
   await app.pressControl(t('common.more'));
-  await app.pressControl(new RegExp(`^${t('goals.archive.title')},`));
+  await app.pressControl(matchTitle(t('goals.archive.title')));
   await captureScreen('habits-archived');
 });

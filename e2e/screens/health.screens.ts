@@ -1,27 +1,22 @@
+import { matchTitle } from '../support/App';
 import { defineScreens } from '../support/defineScreens';
 import { setHealthPlatform } from '../support/healthPlatform';
 
-const FULL_LENGTH = { isFullLength: true };
-
-const matchCard = (name: string) => new RegExp(`^${name}, `);
-
 defineScreens('health charts', async ({ app, t, captureScreen }) => {
-  await app.openScenario({ scenario: 'demo' });
-  await captureScreen('health-today', FULL_LENGTH);
-  await app.pressControl(t('tabs.health'), 'tab');
-  await captureScreen('health-7-days', FULL_LENGTH);
+  await app.openScenario({ scenario: 'demo', path: '/health' });
+  await captureScreen('health-7-days', { isFullLength: true });
   await app.pressControl(t('metrics.periods.30d'), 'radio');
-  await captureScreen('health-30-days', FULL_LENGTH);
+  await captureScreen('health-30-days', { isFullLength: true });
 
   for (const metric of ['steps', 'sleep', 'weight', 'training'] as const) {
-    const name = matchCard(t(`metrics.names.${metric}`));
+    const name = matchTitle(t(`metrics.names.${metric}`));
     await app.pressControl(name);
     await app.pressControl(name, 'img');
     await captureScreen(`health-detail-${metric}`);
     await app.pressControl(t('common.back'));
   }
   for (const metric of ['activeEnergy', 'bodyFat'] as const) {
-    await app.pressControl(matchCard(t(`metrics.names.${metric}`)));
+    await app.pressControl(matchTitle(t(`metrics.names.${metric}`)));
     await app.pressControl(t('metrics.periods.12m'), 'radio');
     await captureScreen(`health-detail-${metric}`);
     await app.pressControl(t('common.back'));
@@ -52,11 +47,11 @@ defineScreens('health connection', async ({ app, t, captureScreen }) => {
     permission: 'some',
     dayOverrides: { '2027-01-22': { steps: 188_888, weight: 388.8 } },
   });
-  await captureScreen('health-partial-large-values', FULL_LENGTH);
+  await captureScreen('health-partial-large-values', { isFullLength: true });
 
   await app.pressControl(t('tabs.today'), 'tab');
   await app.pressControl(t('settings.title'));
-  await app.pressControl(matchCard('Health Connect'));
+  await app.pressControl(matchTitle('Health Connect'));
   await captureScreen('health-settings-sheet');
   await app.pressControl(t('health.disconnect'));
   await captureScreen('health-disconnect');
@@ -73,7 +68,7 @@ defineScreens('manual health entries', async ({ app, t, captureScreen }) => {
   await captureScreen('health-workout-sheet');
   await app.pressControl(t('common.save'));
 
-  await app.pressControl(matchCard(t('metrics.names.weight')));
+  await app.pressControl(matchTitle(t('metrics.names.weight')));
   await captureScreen('health-detail-empty');
   await app.pressControl(t('health.weight.add'));
   await app.typeText(t('metrics.names.weight'), '783');
@@ -81,14 +76,14 @@ defineScreens('manual health entries', async ({ app, t, captureScreen }) => {
   await captureScreen('health-weight-sheet-error');
   await app.typeText(t('metrics.names.weight'), '78,3');
   await app.pressControl(t('common.save'));
-  await app.pressControl(matchCard(t('common.today')));
+  await app.pressControl(matchTitle(t('common.today')));
   await captureScreen('health-weight-sheet-edit');
   await app.pressControl(t('common.close'));
 
   await app.pressControl(t('common.back'));
-  await captureScreen('health-manual-only', FULL_LENGTH);
+  await captureScreen('health-manual-only', { isFullLength: true });
   await app.pressControl(t('tabs.today'), 'tab');
-  await captureScreen('health-today-manual-only', FULL_LENGTH);
+  await captureScreen('health-today-manual-only', { isFullLength: true });
 });
 
 defineScreens('health onboarding', async ({ app, t, captureScreen }) => {

@@ -5,8 +5,6 @@ const LONG_TITLE =
 
 defineScreens('plan', async ({ app, t, language, captureScreen }) => {
   await app.openScenario({ scenario: 'demo' });
-  await captureScreen('plan-today', { isFullLength: true });
-
   await app.pressControl(t('plan.add'));
   await app.pressControl(t('common.save'));
   await captureScreen('plan-form-error');
@@ -33,15 +31,4 @@ defineScreens('plan', async ({ app, t, language, captureScreen }) => {
 
   await app.pressControl(t('common.nextDay'));
   await captureScreen('plan-empty-future', { isFullLength: true });
-});
-
-defineScreens('reminders', async ({ app, t, captureScreen }) => {
-  await app.openScenario({ path: '/settings' });
-  await app.page.evaluate(() => window.rundum.notifier.promptAnswer.setValue('denied'));
-  await app.pressControl(t('reminders.plan'), 'switch');
-  await app.pressControl(t('reminders.habits'), 'switch');
-  await captureScreen('reminders-denied', { isFullLength: true });
-
-  await app.pressControl(`${t('reminders.leadTime')}, ${t('reminders.atStart')}`);
-  await captureScreen('reminders-lead-time');
 });

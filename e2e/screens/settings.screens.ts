@@ -1,10 +1,11 @@
+import { matchTitle } from '../support/App';
 import { defineScreens } from '../support/defineScreens';
 
 defineScreens('settings', async ({ app, t, captureScreen }) => {
   await app.openScenario({ path: '/settings' });
   await captureScreen('settings', { isFullLength: true });
 
-  await app.pressControl(new RegExp(`^${t('metrics.names.protein')}, `));
+  await app.pressControl(matchTitle(t('metrics.names.protein')));
   await captureScreen('settings-targets');
   await app.pressControl(t('common.close'));
 

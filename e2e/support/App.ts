@@ -11,6 +11,11 @@ export interface OpenOptions {
   now?: string;
 }
 
+/** Matches the label of a row or card, which joins its title and details with commas. */
+export function matchTitle(title: string) {
+  return new RegExp(`^${title}, `);
+}
+
 /** Drives the dev entry point as a user would. `window.rundum` controls the fakes. */
 export class App {
   constructor(readonly page: Page) {}
