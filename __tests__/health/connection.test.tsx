@@ -5,6 +5,7 @@ import { addManualSample } from '@/storage/health/manualSamples';
 import type { Store } from '@/storage/store';
 
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
+import { HEALTH_CACHE_FILE } from '../../dev/fakes/FakeDatabases';
 import type { FakeHealthSource } from '../../dev/fakes/FakeHealthSource';
 import { connectHealth } from '../../dev/scenarios/connectHealth';
 import { createWeightInput } from '../support/healthSamples';
@@ -63,7 +64,7 @@ it('shows the cached values and a notice when a read fails', async () => {
 
 it('refills a cache that the system deleted', async () => {
   const { services, restartApp } = await renderApp({ arrange: arrangeConnection });
-  services.databases.deleteDatabase('health-cache.db');
+  services.databases.deleteDatabase(HEALTH_CACHE_FILE);
 
   await restartApp();
 

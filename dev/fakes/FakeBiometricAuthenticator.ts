@@ -5,7 +5,12 @@ import type {
 } from '@/services/biometricAuthenticator';
 
 import type { FakeDevice } from './FakeDevice';
-import { createFakeState, createPersistentFakeState, type FakeState } from './FakeState';
+import {
+  createFakeState,
+  createPersistentFakeState,
+  waitUntilSettled,
+  type FakeState,
+} from './FakeState';
 
 /** "pending" keeps the prompt open until another answer is set. */
 export const PROMPT_ANSWERS = ['success', 'cancelled', 'failed', 'pending'] as const;
@@ -24,15 +29,7 @@ export function createFakeBiometricAuthenticator(device: FakeDevice): FakeBiomet
 
   function authenticateUser(): Promise<AuthenticationResult> {
     promptCount.setValue(promptCount.getValue() + 1);
-    return new Promise((resolve) => {
-      const unsubscribe = promptAnswer.subscribe(handleAnswer);
-      function handleAnswer(answer: PromptAnswer): void {
-        if (answer === 'pending') return;
-        unsubscribe();
-        resolve(answer);
-      }
-      handleAnswer(promptAnswer.getValue());
-    });
+    return waitUntilSettled<AuthenticationResult>(promptAnswer);
   }
 
   return {

@@ -6,10 +6,13 @@ import type { FakeDevice } from './FakeDevice';
 import { createPersistentFakeState, type FakeState } from './FakeState';
 
 export const DATABASE_FAILURES = ['none', 'open', 'read', 'write'] as const;
+type DatabaseFailure = (typeof DATABASE_FAILURES)[number];
+
 export const MAIN_DATABASE_FILE = 'rundum.db';
+export const HEALTH_CACHE_FILE = 'health-cache.db';
 
 export interface FakeDatabases extends Databases {
-  failure: FakeState<(typeof DATABASE_FAILURES)[number]>;
+  failure: FakeState<DatabaseFailure>;
   openDatabase: (fileName: string) => Promise<Database>;
   deleteDatabase: (fileName: string) => void;
   /** Resolves when every write so far has reached the device's files. */
@@ -18,9 +21,7 @@ export interface FakeDatabases extends Databases {
 
 /** Real SQLite through sql.js, in memory and exported to the device's files after each write. */
 export function createFakeDatabases(device: FakeDevice): FakeDatabases {
-  const failure: FakeDatabases['failure'] = createPersistentFakeState<
-    (typeof DATABASE_FAILURES)[number]
-  >(device, 'databaseFailure', 'none');
+  const failure = createPersistentFakeState<DatabaseFailure>(device, 'databaseFailure', 'none');
   const openDatabases = new Map<string, Database>();
   const pendingExports = new Map<string, () => Uint8Array>();
   let lastFlush: Promise<unknown> = Promise.resolve();
@@ -58,7 +59,7 @@ export function createFakeDatabases(device: FakeDevice): FakeDatabases {
     flushWrites,
     openDatabase,
     openMainDatabase: () => openDatabase(MAIN_DATABASE_FILE),
-    openHealthCacheDatabase: () => openDatabase('health-cache.db'),
+    openHealthCacheDatabase: () => openDatabase(HEALTH_CACHE_FILE),
     deleteDatabase: (fileName) => {
       openDatabases.delete(fileName);
       pendingExports.delete(fileName);

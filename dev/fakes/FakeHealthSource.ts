@@ -12,7 +12,7 @@ import type { Clock } from '@/services/clock';
 import type { HealthPlatform, HealthSource } from '@/services/healthSource';
 
 import type { FakeDevice } from './FakeDevice';
-import { createPersistentFakeState, type FakeState } from './FakeState';
+import { createPersistentFakeState, waitUntilSettled, type FakeState } from './FakeState';
 import { createHealthDay, type HealthDay } from './healthDays';
 
 export const HEALTH_PERMISSIONS = ['all', 'some', 'none'] as const;
@@ -61,19 +61,13 @@ export function createFakeHealthSource(device: FakeDevice, clock: Clock): FakeHe
   const { simulatedPlatform, permission, dataset, readResult, platformAppOpenCount } = controls;
   const accessDate = createState<string | null>('accessDate', null);
 
-  function waitForReadResult(): Promise<ReadResult> {
-    return new Promise((resolve) => {
-      if (readResult.getValue() === 'pending') readResult.subscribe(resolve);
-      else resolve(readResult.getValue());
-    });
-  }
-
   async function readDays<Item>(
     type: HealthType,
     { start, end }: Interval,
     listItems: (day: HealthDay, date: string) => Item[],
   ): Promise<Item[]> {
-    if ((await waitForReadResult()) === 'failure') throw new Error('simulated health read failure');
+    const result = await waitUntilSettled(readResult);
+    if (result === 'failure') throw new Error('simulated health read failure');
     if (!ALLOWED_TYPES[permission.getValue()].includes(type)) return [];
 
     const today = toLocalDate(clock.getTime());

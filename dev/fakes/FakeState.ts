@@ -33,3 +33,16 @@ export function createPersistentFakeState<Value>(
   state.subscribe((value) => device.values.set(key, JSON.stringify(value)));
   return state;
 }
+
+/** Resolves with the value of `state` as soon as that is not "pending". */
+export function waitUntilSettled<Value>(state: FakeState<Value | 'pending'>): Promise<Value> {
+  return new Promise((resolve) => {
+    const unsubscribe = state.subscribe(handleValue);
+    function handleValue(value: Value | 'pending'): void {
+      if (value === 'pending') return;
+      unsubscribe();
+      resolve(value);
+    }
+    handleValue(state.getValue());
+  });
+}

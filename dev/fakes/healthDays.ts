@@ -10,7 +10,7 @@ import type { Workout } from '@/domain/health/workouts';
 import type { WorkoutType } from '@/domain/health/workoutTypes';
 import { roundDecimal } from '@/domain/numbers';
 
-import { createRandom, type Random } from '../scenarios/seeding';
+import { createRandom, type Random } from '../random';
 
 /** What the fake platform holds for one date. */
 export interface HealthDay {

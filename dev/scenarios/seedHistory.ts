@@ -2,7 +2,8 @@ import { getTrailingRange, listDates } from '@/domain/dates';
 import type { Language } from '@/domain/profile';
 import type { Store } from '@/storage/store';
 
-import { createRandom, type SeedContext } from './seeding';
+import { createRandom } from '../random';
+import type { SeedContext } from './seeding';
 import { seedFinance } from './seedFinance';
 import { seedGoals } from './seedGoals';
 import { seedHabits } from './seedHabits';

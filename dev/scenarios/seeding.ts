@@ -1,14 +1,9 @@
 import type { Language } from '@/domain/profile';
 import type { Store, Table } from '@/storage/store';
 
-const ROWS_PER_INSERT = 500;
+import type { Random } from '../random';
 
-export interface Random {
-  /** Both ends are inclusive. */
-  getInteger: (min: number, max: number) => number;
-  getBoolean: (probability: number) => boolean;
-  pickItem: <Item>(items: readonly Item[]) => Item;
-}
+const ROWS_PER_INSERT = 500;
 
 export interface SeedContext {
   store: Store;
@@ -17,23 +12,6 @@ export interface SeedContext {
   /** Ascending, ending with `today`. */
   dates: string[];
   random: Random;
-}
-
-/** A Lehmer generator: the same `seed` gives the same data. */
-export function createRandom(seed: number): Random {
-  const modulus = 2 ** 31 - 1;
-  let state = ((Math.imul(seed, 0x9e3779b1) >>> 0) % (modulus - 1)) + 1;
-  function getFraction(): number {
-    state = (state * 48_271) % modulus;
-    return state / modulus;
-  }
-  const getInteger = (min: number, max: number): number =>
-    min + Math.floor(getFraction() * (max - min + 1));
-  return {
-    getInteger,
-    getBoolean: (probability) => getFraction() < probability,
-    pickItem: <Item>(items: readonly Item[]) => items[getInteger(0, items.length - 1)] as Item,
-  };
 }
 
 /** Inserts in bulk and skips the sync queue, which a sign-in fills with every row anyway. */
