@@ -60,7 +60,7 @@ export function ToastHost(): ReactElement | null {
           numberOfLines={3}
           suppressHighlighting
           onPress={() => showToast(null)}
-          className="flex-1 py-3.5 pr-3"
+          className="min-w-0 flex-1 py-3.5 pr-3"
         >
           {message}
         </Text>
