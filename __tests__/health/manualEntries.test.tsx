@@ -52,6 +52,15 @@ it('starts a new weight from the latest one', async () => {
   expect(await screen.findByRole('button', { name: 'Today, manual, 78.2 kg' })).toBeVisible();
 });
 
+it('removes a logged weight with Undo', async () => {
+  const { store } = await renderApp({ path: WEIGHT_PATH });
+  await logWeight('78.3');
+
+  await pressControl('Undo');
+
+  expect(listSamples(store)).toEqual([]);
+});
+
 it('restores a deleted weight with Undo', async () => {
   const { store } = await renderApp({ path: WEIGHT_PATH, arrange: addWeight });
   await pressControl('Yesterday, manual, 78.3 kg');

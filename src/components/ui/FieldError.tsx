@@ -1,16 +1,15 @@
-import { use, useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { use, type ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { FormScrollContext } from '@/context/formScroll';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
 
 export function FieldError({ error }: { error: string | undefined }): ReactElement | null {
   const formScroll = use(FormScrollContext);
-  useEffect(() => {
-    if (error) AccessibilityInfo.announceForAccessibility(error);
-  }, [error]);
+  useAnnouncement(error);
 
   if (!error) return null;
   return (

@@ -12,6 +12,7 @@ import {
   listTransactions,
   updateTransaction,
 } from '@/storage/finance/transactions';
+import { deleteRow } from '@/storage/rows';
 import { transactions } from '@/storage/schema';
 
 /** Newest first. */
@@ -31,7 +32,7 @@ export function useTransactionActions(): TransactionActions {
   const { t } = useTranslation();
   const { formatMoney } = useFormatter();
   const writeStore = useStoreWrite();
-  const confirmLogged = useLogConfirmation(transactions);
+  const confirmLogged = useLogConfirmation((store, id) => deleteRow(store, transactions, id));
   const deleteWithUndo = useDeleteWithUndo(transactions);
 
   function confirmTransaction(transaction: Transaction): void {

@@ -13,6 +13,7 @@ import {
   readCurrentValue,
   updateGoalEntry,
 } from '@/storage/goals/goalEntries';
+import { deleteRow } from '@/storage/rows';
 import { goalEntries } from '@/storage/schema';
 import type { Store } from '@/storage/store';
 
@@ -36,7 +37,7 @@ export function useSaveGoalEntry(
   const { t } = useTranslation();
   const { systemUi } = useServices();
   const writeStore = useStoreWrite();
-  const confirmLogged = useLogConfirmation(goalEntries);
+  const confirmLogged = useLogConfirmation((store, id) => deleteRow(store, goalEntries, id));
 
   function writeEntry(store: Store, input: GoalEntryInput): SaveResult {
     if (entryId) updateGoalEntry(store, entryId, input);

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useServices } from '@/context/services';
 import type { ManualSample, ManualSampleInput } from '@/domain/health/samples';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useLogConfirmation } from '@/hooks/useLogConfirmation';
 import { useStoreWrite } from '@/hooks/useStoreWrite';
 import { useUndoToast } from '@/hooks/useUndoToast';
 import {
@@ -20,9 +20,9 @@ interface ManualSampleActions {
 
 export function useManualSampleActions(): ManualSampleActions {
   const { t } = useTranslation();
-  const { systemUi } = useServices();
   const { formatWeight } = useFormatter();
   const writeStore = useStoreWrite();
+  const confirmLogged = useLogConfirmation(deleteManualSample);
   const showUndoToast = useUndoToast();
 
   function getName({ workoutType, value }: ManualSample): string {
@@ -30,10 +30,7 @@ export function useManualSampleActions(): ManualSampleActions {
   }
 
   function confirmAddition(sample: ManualSample): void {
-    systemUi.playHaptic('light');
-    showUndoToast(t('health.logged', { name: getName(sample) }), (store) =>
-      deleteManualSample(store, sample.id),
-    );
+    confirmLogged([sample], t('health.logged', { name: getName(sample) }));
   }
 
   function confirmDeletion(sample: ManualSample): void {

@@ -14,9 +14,10 @@ import {
   updateFoodEntry,
 } from '@/storage/nutrition/foodEntries';
 import { addFood } from '@/storage/nutrition/foods';
+import { deleteRow } from '@/storage/rows';
 import { foodEntries } from '@/storage/schema';
-
 import { useLogConfirmation } from '@/hooks/useLogConfirmation';
+
 import { useNutrientFormatter } from './useNutrientFormatter';
 
 export function useFoodEntries(date: string): FoodEntry[] {
@@ -46,7 +47,7 @@ export function useFoodEntryActions(): FoodEntryActions {
   const { t } = useTranslation();
   const { formatGrams } = useNutrientFormatter();
   const writeStore = useStoreWrite();
-  const confirmLogged = useLogConfirmation(foodEntries);
+  const confirmLogged = useLogConfirmation((store, id) => deleteRow(store, foodEntries, id));
   const deleteWithUndo = useDeleteWithUndo(foodEntries);
 
   function confirmEntry(entry: FoodEntry): void {

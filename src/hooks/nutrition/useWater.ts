@@ -14,8 +14,8 @@ import {
   updateWaterEntry,
   type WaterEntryInput,
 } from '@/storage/nutrition/waterEntries';
+import { deleteRow } from '@/storage/rows';
 import { waterEntries } from '@/storage/schema';
-
 import { useLogConfirmation } from '@/hooks/useLogConfirmation';
 
 export function useWaterEntries(date: string): WaterEntry[] {
@@ -45,7 +45,7 @@ export function useWaterActions(): WaterActions {
   const { t } = useTranslation();
   const { formatVolume } = useFormatter();
   const writeStore = useStoreWrite();
-  const confirmLogged = useLogConfirmation(waterEntries);
+  const confirmLogged = useLogConfirmation((store, id) => deleteRow(store, waterEntries, id));
   const deleteWithUndo = useDeleteWithUndo(waterEntries);
 
   function confirmEntry(entry: WaterEntry): void {
