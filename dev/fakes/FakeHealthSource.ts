@@ -91,7 +91,8 @@ export function createFakeHealthSource(device: FakeDevice, clock: Clock): FakeHe
     getAvailability: () => Promise.resolve(controls.availability.getValue()),
     requestAccess: () => Promise.resolve(accessDate.setValue(toLocalDate(clock.getTime()))),
     listGrantedTypes: () => Promise.resolve(listGrantedTypes()),
-    openPlatformApp: () => platformAppOpenCount.setValue(platformAppOpenCount.getValue() + 1),
+    openPlatformApp: () =>
+      Promise.resolve(platformAppOpenCount.setValue(platformAppOpenCount.getValue() + 1)),
     readWorkouts: (interval) => readDays('workout', interval, ({ workouts = [] }) => workouts),
     readDailyTotals: (type, interval) =>
       readDays(type, interval, ({ [type]: value }, date) =>

@@ -32,5 +32,5 @@ export interface HealthSource {
   readWorkouts: (interval: Interval) => Promise<Workout[]>;
   readBodyReadings: (type: BodyValueType, interval: Interval) => Promise<BodyReading[]>;
   /** Opens the platform's app, where the user changes what may be read. */
-  openPlatformApp: () => void;
+  openPlatformApp: () => Promise<void>;
 }

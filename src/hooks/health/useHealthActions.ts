@@ -54,3 +54,8 @@ export function useDisconnectHealth(): () => boolean {
   const writeStore = useStoreWrite();
   return () => writeStore(disconnectPlatform);
 }
+
+export function useOpenHealthApp(): () => void {
+  const { healthSource, crashReporter } = useServices();
+  return () => void healthSource.openPlatformApp().catch(crashReporter.reportError);
+}

@@ -23,13 +23,14 @@ import { createDeviceSystemUi } from './systemUi';
 import { createDeviceWatchTransport } from './watchTransport';
 
 export function createDeviceServices(): AppServices {
+  const crashReporter = createDeviceCrashReporter();
   return {
-    crashReporter: createDeviceCrashReporter(),
     apiUrl: getApiUrl(),
     appState: createDeviceAppState(),
     biometricAuthenticator: createDeviceBiometricAuthenticator(),
     camera: createDeviceCamera(),
     clock: createClock(Date.now),
+    crashReporter,
     createId: randomUUID,
     databases: createDeviceDatabases(),
     dateTimePicker: createDeviceDateTimePicker(),
@@ -42,7 +43,7 @@ export function createDeviceServices(): AppServices {
     screenProtection: createDeviceScreenProtection(),
     secureStore: createDeviceSecureStore(),
     settingsStore: AsyncStorage,
-    systemUi: createDeviceSystemUi(),
+    systemUi: createDeviceSystemUi(crashReporter.reportError),
     watchTransport: createDeviceWatchTransport(),
   };
 }

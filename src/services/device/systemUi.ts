@@ -4,17 +4,20 @@ import { Appearance, Linking } from 'react-native';
 
 import type { SystemUi } from '@/services/systemUi';
 
-export function createDeviceSystemUi(): SystemUi {
+export function createDeviceSystemUi(reportError: (error: unknown) => void): SystemUi {
   return {
     applyTheme: (theme, backgroundColor) => {
       Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
-      void setBackgroundColorAsync(backgroundColor);
+      setBackgroundColorAsync(backgroundColor).catch(reportError);
     },
     playHaptic: (kind) => {
-      if (kind === 'light') void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
-      else void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+      const feedback =
+        kind === 'light'
+          ? Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light)
+          : Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+      feedback.catch(reportError);
     },
-    openSettings: () => void Linking.openSettings(),
-    openUrl: (url) => void Linking.openURL(url),
+    openSettings: () => void Linking.openSettings().catch(reportError),
+    openUrl: (url) => void Linking.openURL(url).catch(reportError),
   };
 }

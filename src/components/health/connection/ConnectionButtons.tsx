@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/ui/Button';
 import { useServices } from '@/context/services';
 import type { HealthStatus } from '@/domain/health/status';
-import { useConnectHealth, useRefreshHealth } from '@/hooks/health/useHealthActions';
+import {
+  useConnectHealth,
+  useOpenHealthApp,
+  useRefreshHealth,
+} from '@/hooks/health/useHealthActions';
 import { useHealthPlatformName } from '@/hooks/health/useHealthStatus';
 
 const HEALTH_CONNECT_STORE_URL =
@@ -36,13 +40,13 @@ export function InstallButton(): ReactElement {
 
 function OpenPlatformButton(): ReactElement {
   const { t } = useTranslation();
-  const { healthSource } = useServices();
+  const openHealthApp = useOpenHealthApp();
   const platform = useHealthPlatformName();
   return (
     <Button
       variant="tinted"
       label={t('health.openPlatform', { platform })}
-      onPress={healthSource.openPlatformApp}
+      onPress={openHealthApp}
     />
   );
 }

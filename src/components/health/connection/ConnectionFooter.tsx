@@ -7,6 +7,7 @@ import { PillButton } from '@/components/ui/PillButton';
 import { Text } from '@/components/ui/Text';
 import { useServices } from '@/context/services';
 import { toLocalDate } from '@/domain/dates';
+import { useOpenHealthApp } from '@/hooks/health/useHealthActions';
 import {
   useEmptyHealthTypes,
   useHealthPlatformName,
@@ -20,11 +21,11 @@ import { RefreshButton } from './RefreshButton';
 
 function AccessNotice({ message }: { message: string }): ReactElement {
   const { t } = useTranslation();
-  const { healthSource } = useServices();
+  const openHealthApp = useOpenHealthApp();
   const label = t('health.openPlatform', { platform: useHealthPlatformName() });
   return (
     <Notice message={message}>
-      <PillButton variant="plain" label={label} onPress={healthSource.openPlatformApp} />
+      <PillButton variant="plain" label={label} onPress={openHealthApp} />
     </Notice>
   );
 }

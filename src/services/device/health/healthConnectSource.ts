@@ -79,7 +79,7 @@ export function createHealthConnectSource(api: HealthConnectApi): HealthSource {
 
   return {
     getPlatform: () => 'healthConnect',
-    openPlatformApp: () => api.openHealthConnectSettings(),
+    openPlatformApp: () => Promise.resolve(api.openHealthConnectSettings()),
     listGrantedTypes,
 
     getAvailability: async () => {

@@ -66,7 +66,7 @@ function convertWorkout(workout: HealthKit.WorkoutSampleTyped): Workout {
 export function createHealthKitSource(api: HealthKitApi): HealthSource {
   return {
     getPlatform: () => 'appleHealth',
-    openPlatformApp: () => void Linking.openURL('x-apple-health://'),
+    openPlatformApp: () => Linking.openURL('x-apple-health://'),
 
     getAvailability: async () =>
       (await api.isHealthDataAvailableAsync()) ? 'available' : 'unsupported',
