@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 
 import { saveBudget } from '@/storage/finance/budgets';
 import { listCategories } from '@/storage/finance/categories';
-import { findProfile, saveProfile } from '@/storage/settings/profile';
 import type { Store } from '@/storage/store';
 
+import { changeProfile } from '../support/changeProfile';
 import {
   addExpense,
   addIncome,
@@ -13,7 +13,7 @@ import {
   listAllTransactions,
   TRAVEL_ID,
 } from '../support/finance';
-import { pressControl, renderApp, runAndFlush, typeText } from '../support/renderApp';
+import { pickDate, pressControl, renderApp, runAndFlush, typeText } from '../support/renderApp';
 
 const getButton = (name: string | RegExp) => screen.getByRole('button', { name });
 const listDates = (store: Store) => listAllTransactions(store).map(({ date }) => date);
@@ -111,7 +111,7 @@ describe('transaction sheet', () => {
       path: '/finance',
       device: { locale: { languageCodes: ['en'], regionCode: 'JP', currencyCode: 'JPY' } },
       arrange: (store) => {
-        saveProfile(store, { ...findProfile(store)!, currency: 'JPY' });
+        changeProfile(store, { currency: 'JPY' });
         addFoodBudget(store, 1_000_500);
       },
     });
@@ -150,9 +150,7 @@ describe('transaction sheet', () => {
     const { store } = await renderApp();
     await pressControl('Add expense');
     await typeText('Amount', '15');
-    await pressControl('Date, Today');
-    await pressControl('2027-01-04', 'radio');
-    await pressControl('Done');
+    await pickDate('2027-01-04');
     await pressControl('Repeat, Never');
     await pressControl('Weekly');
 

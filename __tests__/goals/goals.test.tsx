@@ -49,7 +49,7 @@ it('shows a new goal at 0%', async () => {
   expect(getCard('€0 of €5,000, 0%')).toBeOnTheScreen();
 });
 
-it('takes back an update with Undo', async () => {
+it('reverts an update with Undo', async () => {
   await renderGoalsTab();
   await saveEntry('Add', '500');
 

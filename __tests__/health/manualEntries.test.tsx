@@ -2,18 +2,17 @@ import { screen } from '@testing-library/react-native';
 
 import { addManualSample } from '@/storage/health/manualSamples';
 import { manualHealthSamples } from '@/storage/schema';
-import { findProfile, saveProfile } from '@/storage/settings/profile';
 import type { Store } from '@/storage/store';
 
+import { changeProfile } from '../support/changeProfile';
 import { createWeightInput } from '../support/healthSamples';
-import { pressControl, renderApp, typeText } from '../support/renderApp';
+import { pickDate, pressControl, renderApp, typeText } from '../support/renderApp';
 
 const WEIGHT_PATH = '/metrics/weight';
 
 const listSamples = (store: Store) => store.database.select().from(manualHealthSamples).all();
 const addWeight = (store: Store) => addManualSample(store, createWeightInput(78.3, '2027-01-21'));
-const selectPounds = (store: Store) =>
-  saveProfile(store, { ...findProfile(store)!, unitWeight: 'lb' });
+const selectPounds = (store: Store) => changeProfile(store, { unitWeight: 'lb' });
 
 async function logWeight(text: string) {
   await pressControl('Log weight');
@@ -78,9 +77,7 @@ it('logs a workout for a past date', async () => {
   await pressControl('Log workout');
   await typeText('Duration in minutes', '55');
   await pressControl('Yoga', 'radio');
-  await pressControl('Date, Today');
-  await pressControl('2027-01-19', 'radio');
-  await pressControl('Done');
+  await pickDate('2027-01-19');
   await pressControl('Save');
 
   expect(listSamples(store)).toMatchObject([

@@ -6,10 +6,10 @@ import { listRankedFoods } from '@/storage/nutrition/foods';
 import { saveTargets } from '@/storage/settings/targets';
 import type { Store } from '@/storage/store';
 
+import { TODAY } from '../support/dates';
 import { addTestFood } from '../support/foods';
 import { pressControl, renderApp, runAndFlush, typeText } from '../support/renderApp';
 
-const TODAY = '2027-01-22';
 const YESTERDAY = '2027-01-21';
 
 const logBread = (store: Store, date: string, amountG = 90) =>

@@ -2,13 +2,12 @@ import { screen } from '@testing-library/react-native';
 
 import { DEFAULT_TARGETS } from '@/domain/targets';
 import { addWaterEntry, listWaterEntries } from '@/storage/nutrition/waterEntries';
-import { findProfile, saveProfile } from '@/storage/settings/profile';
 import { saveTargets } from '@/storage/settings/targets';
 import type { Store } from '@/storage/store';
 
-import { pressControl, renderApp, runAndFlush, typeText } from '../support/renderApp';
-
-const TODAY = '2027-01-22';
+import { changeProfile } from '../support/changeProfile';
+import { TODAY } from '../support/dates';
+import { pickDate, pressControl, renderApp, runAndFlush, typeText } from '../support/renderApp';
 
 const addWaterToday = (store: Store) => addWaterEntry(store, { date: TODAY, amountMl: 300 });
 const listAmounts = (store: Store, date = TODAY) =>
@@ -79,7 +78,7 @@ it('reaches a target of 64 oz with four entries of 16 oz', async () => {
   await renderApp({
     path: '/nutrition',
     arrange: (store) => {
-      saveProfile(store, { ...findProfile(store)!, unitVolume: 'oz' });
+      changeProfile(store, { unitVolume: 'oz' });
       saveTargets(store, TODAY, { ...DEFAULT_TARGETS, waterTargetMl: 1893 });
     },
   });
@@ -143,9 +142,7 @@ it('moves an entry to another date', async () => {
   const { store } = await renderApp({ path: '/nutrition', arrange: addWaterToday });
   await pressControl('300 ml, 14:00');
 
-  await pressControl('Date, Today');
-  await pressControl('2027-01-20', 'radio');
-  await pressControl('Done');
+  await pickDate('2027-01-20');
   await pressControl('Save');
 
   expect(listAmounts(store, '2027-01-20')).toEqual([300]);

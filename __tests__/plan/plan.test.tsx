@@ -3,9 +3,8 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { addPlanItem, listPlanItems } from '@/storage/plan/planItems';
 import type { Store } from '@/storage/store';
 
+import { TODAY } from '../support/dates';
 import { pressControl, renderApp, runAndFlush, typeText } from '../support/renderApp';
-
-const TODAY = '2027-01-22';
 
 function addItems(store: Store) {
   addPlanItem(store, { date: TODAY, title: 'Dentist', startTime: '14:30', durationMin: 45 });

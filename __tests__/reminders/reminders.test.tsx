@@ -7,9 +7,8 @@ import { reminderPreferences } from '@/storage/reminders/reminders';
 import type { Store } from '@/storage/store';
 
 import type { FakeServices } from '../../dev/fakes/createFakeServices';
+import { TODAY } from '../support/dates';
 import { pressControl, renderApp, runAndFlush, typeText } from '../support/renderApp';
-
-const TODAY = '2027-01-22';
 
 function addOpenItems(store: Store) {
   addPlanItem(store, { date: TODAY, title: 'Dentist', startTime: '14:30', durationMin: 45 });

@@ -74,3 +74,10 @@ export async function typeText(label: string, text: string) {
   const input = await screen.findByLabelText(label);
   await runAndFlush(() => fireEvent.changeText(input, text));
 }
+
+/** Picks `date`, in the current month, in a form's date field that shows today. */
+export async function pickDate(date: string) {
+  await pressControl('Date, Today');
+  await pressControl(date, 'radio');
+  await pressControl('Done');
+}

@@ -2,12 +2,13 @@ import { BUILT_IN_CATEGORIES } from '@/domain/categories';
 import { DEFAULT_TARGETS, findTargets, FIRST_EFFECTIVE_DATE } from '@/domain/targets';
 import { listCategories } from '@/storage/finance/categories';
 import { addWaterEntry } from '@/storage/nutrition/waterEntries';
-import { findProfile, saveProfile } from '@/storage/settings/profile';
+import { findProfile } from '@/storage/settings/profile';
 import { listTargetHistory, saveTargets } from '@/storage/settings/targets';
 import { findSettingsConflict, finishSettingsMerge } from '@/storage/sync/settingsMerge';
 import { setSessionStatus } from '@/storage/sync/syncState';
 
 import { createTestAccount } from '../../dev/server/testAccounts';
+import { changeProfile } from '../support/changeProfile';
 import {
   createPhone,
   createSignedInPhone,
@@ -25,7 +26,7 @@ function setKcalTarget({ store }: Phone, effectiveDate: string, kcalTarget: numb
 }
 
 function setCurrency({ store }: Phone, currency: string) {
-  saveProfile(store, { ...findProfile(store)!, currency });
+  changeProfile(store, { currency });
 }
 
 function getKcalTarget({ store }: Phone, date = '2027-01-22') {

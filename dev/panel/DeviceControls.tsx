@@ -1,20 +1,19 @@
 import type { ReactElement } from 'react';
-import { useSyncExternalStore } from 'react';
 
-import { shiftDate, toInstant, toLocalDate, toLocalTime } from '@/domain/dates';
+import { shiftDate, toInstant } from '@/domain/dates';
 
 import { DATABASE_FAILURES } from '../fakes/FakeDatabases';
 import {
   ControlGroup,
   StateCheckbox,
   StateSelect,
+  useClockReading,
   useFakeValue,
   type ControlsProps,
 } from './controls';
 
 function ClockControls({ services: { clock } }: ControlsProps): ReactElement {
-  const date = useSyncExternalStore(clock.subscribe, () => toLocalDate(clock.getTime()));
-  const time = useSyncExternalStore(clock.subscribe, () => toLocalTime(clock.getTime()));
+  const { date, time } = useClockReading(clock);
   return (
     <>
       <label>

@@ -2,6 +2,8 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import { useSyncExternalStore, type PropsWithChildren, type ReactElement } from 'react';
 
 import type { IconName } from '@/constants/icons';
+import { toLocalDate, toLocalTime } from '@/domain/dates';
+import type { Clock } from '@/services/clock';
 
 import type { FakeServices } from '../fakes/createFakeServices';
 import type { FakeState } from '../fakes/FakeState';
@@ -12,6 +14,13 @@ export interface ControlsProps {
 
 export function useFakeValue<Value>(state: FakeState<Value>): Value {
   return useSyncExternalStore(state.subscribe, state.getValue);
+}
+
+export function useClockReading(clock: Clock): { date: string; time: string } {
+  return {
+    date: useSyncExternalStore(clock.subscribe, () => toLocalDate(clock.getTime())),
+    time: useSyncExternalStore(clock.subscribe, () => toLocalTime(clock.getTime())),
+  };
 }
 
 interface GroupProps extends PropsWithChildren {

@@ -1,14 +1,13 @@
 import './watch.css';
 
-import { useState, useSyncExternalStore, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
-import { toLocalDate, toLocalTime } from '@/domain/dates';
 import { createNumberFormatter, type NumberFormatter } from '@/domain/format/numbers';
 import { createDefaultProfile } from '@/domain/profile';
 import type { EntryContent, WatchSummary } from '@/domain/watch/messages';
 
 import { calculateWatchTotals } from '../../fakes/FakeWatch';
-import { useFakeValue, type ControlsProps } from '../controls';
+import { useClockReading, useFakeValue, type ControlsProps } from '../controls';
 import { getWatchTexts } from './texts';
 import { WatchNotice } from './WatchNotice';
 import { WatchPages } from './WatchPages';
@@ -24,8 +23,7 @@ function SyncedScreen({
 }: ControlsProps & { summary: WatchSummary }): ReactElement {
   const { watch, logOnWatch } = watchTransport;
   const { pendingEntries, rejectedEntries } = useFakeValue(watch.state);
-  const today = useSyncExternalStore(clock.subscribe, () => toLocalDate(clock.getTime()));
-  const time = useSyncExternalStore(clock.subscribe, () => toLocalTime(clock.getTime()));
+  const { date: today, time } = useClockReading(clock);
   const [confirmedContent, setConfirmedContent] = useState<EntryContent | null>(null);
 
   const { settings } = summary;
