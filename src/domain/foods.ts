@@ -25,6 +25,12 @@ export interface FoodDraft extends Pick<Food, 'name' | 'brand' | 'barcode' | 'so
   proteinPer100: number | null;
 }
 
+export type CatalogStatus = 'found' | 'incomplete' | 'notFound' | 'offline' | 'failed';
+
+/** The outcome of looking up a barcode. */
+export type LookupResult =
+  { status: 'saved'; food: RankedFood } | { status: CatalogStatus; draft: FoodDraft };
+
 export const DEFAULT_AMOUNT_G = 100;
 
 export const EMPTY_FOOD_DRAFT: FoodDraft = {

@@ -3,7 +3,8 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { createApiClient } from '@/api/client';
 import { useServices } from '@/context/services';
 import { useStore } from '@/context/store';
-import { lookUpBarcode, type LookupResult } from '@/storage/nutrition/lookUpBarcode';
+import type { LookupResult } from '@/domain/foods';
+import { lookUpBarcode } from '@/storage/nutrition/lookUpBarcode';
 
 interface BarcodeLookup {
   /** The barcode that is being looked up. */

@@ -1,15 +1,10 @@
 import { fetchCatalogFood } from '@/api/catalog';
 import type { ApiClient } from '@/api/client';
 import { findMissingField } from '@/domain/foodForms';
-import { EMPTY_FOOD_DRAFT, type FoodDraft, type RankedFood } from '@/domain/foods';
+import { EMPTY_FOOD_DRAFT, type FoodDraft, type LookupResult } from '@/domain/foods';
 import type { Store } from '@/storage/store';
 
 import { findFoodByBarcode } from './foods';
-
-export type CatalogStatus = 'found' | 'incomplete' | 'notFound' | 'offline' | 'failed';
-
-export type LookupResult =
-  { status: 'saved'; food: RankedFood } | { status: CatalogStatus; draft: FoodDraft };
 
 interface LookupContext {
   store: Store;

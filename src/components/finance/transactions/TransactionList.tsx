@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { SectionList, View } from 'react-native';
+import { View, type SectionList } from 'react-native';
 
 import { CardSectionList } from '@/components/ui/CardSectionList';
 import { Figure } from '@/components/ui/Figure';

@@ -5,8 +5,8 @@ import { AmountSheet } from '@/components/nutrition/forms/AmountSheet';
 import { NewFoodSheet } from '@/components/nutrition/forms/NewFoodSheet';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
+import type { CatalogStatus, LookupResult } from '@/domain/foods';
 import type { DatedMeal } from '@/domain/nutrition';
-import type { CatalogStatus, LookupResult } from '@/storage/nutrition/lookUpBarcode';
 
 function CatalogNotice({ status }: { status: CatalogStatus }): ReactElement | null {
   const { t } = useTranslation();
