@@ -48,3 +48,7 @@ it.each([
 ])('finds the side of the symbol in %s for %s', (localeTag, currency, expected) => {
   expect(createFormatter(localeTag, currency).getCurrencyAffixes()).toEqual(expected);
 });
+
+it('separates money like other numbers for English in Germany', () => {
+  expect(createFormatter('en-DE', 'EUR').formatMoney(120_050)).toContain('1.200,50');
+});

@@ -66,11 +66,13 @@ export function createNumberFormatter(localeTag: string, units: Units): NumberFo
   function formatMoney(amountCents: number): string {
     // An amount entered in another currency keeps its hundredths in a currency without any.
     const digits = amountCents % 100 === 0 ? currencyFractionDigits : 2;
-    return formatRounded(amountCents / 100, digits, {
+    const text = formatRounded(amountCents / 100, digits, {
       style: 'currency',
       currency,
       minimumFractionDigits: digits,
     });
+    // ICU gives en-DE "€1,200.50" beside "1.200,5", so the digits come from the number format.
+    return text.replace(/\d(.*\d)?/, formatFixed(Math.abs(amountCents) / 100, digits));
   }
 
   return {
