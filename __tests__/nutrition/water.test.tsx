@@ -2,6 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { DEFAULT_TARGETS } from '@/domain/targets';
 import { addWaterEntry, listWaterEntries } from '@/storage/nutrition/waterEntries';
+import { deleteRow } from '@/storage/rows';
+import { waterEntries } from '@/storage/schema';
 import { saveTargets } from '@/storage/settings/targets';
 import type { Store } from '@/storage/store';
 
@@ -116,6 +118,16 @@ it('keeps the typed amount when saving fails', async () => {
 
   expect(screen.getByText('That could not be saved. Please try again.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Amount')).toHaveDisplayValue('330');
+});
+
+it('says so when the edited entry has been deleted in the meantime', async () => {
+  const { store } = await renderApp({ path: '/nutrition', arrange: addWaterToday });
+  await pressControl('300 ml, 14:00');
+  await runAndFlush(() => deleteRow(store, waterEntries, listWaterEntries(store, TODAY)[0]!.id));
+
+  await pressControl('Save');
+
+  expect(screen.getByText(/deleted on another phone/)).toBeOnTheScreen();
 });
 
 it('asks before discarding a typed amount', async () => {

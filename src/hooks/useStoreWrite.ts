@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/context/services';
 import { useStore } from '@/context/store';
 import { useShowToast } from '@/context/toast';
+import { MissingRowError } from '@/storage/rows';
 import type { Store } from '@/storage/store';
 
 /** Returns whether the write was committed, and calls `onSaved` only if it was. */
@@ -25,8 +26,9 @@ export function useStoreWrite(): WriteStore {
       try {
         result = store.runTransaction(() => write(store));
       } catch (error) {
-        crashReporter.reportError(error);
-        showToast({ message: t('errors.saveFailed') });
+        const isRowMissing = error instanceof MissingRowError;
+        if (!isRowMissing) crashReporter.reportError(error);
+        showToast({ message: t(isRowMissing ? 'errors.rowDeleted' : 'errors.saveFailed') });
         return false;
       }
       onSaved?.(result);

@@ -65,6 +65,15 @@ export function findRow<T extends SyncedTable>(
   return row as Row<T> | undefined;
 }
 
+/** A sync can delete a row while its form is open. */
+export class MissingRowError extends Error {}
+
+export function getRow<T extends SyncedTable>(store: Store, table: T, id: string): Row<T> {
+  const row = findRow(store, table, id);
+  if (!row) throw new MissingRowError(`${getTableName(table)} has no row with id ${id}`);
+  return row;
+}
+
 /** Inserts `fields` under a new id. Given a deleted row, this is its Undo. */
 export function createRow<T extends SyncedTable>(
   store: Store,
@@ -101,8 +110,7 @@ export function updateRow<T extends SyncedTable>(
   id: string,
   changes: Partial<RowFields<Row<T>>>,
 ): void {
-  const row = findRow(store, table, id);
-  if (row) saveRow(store, table, { ...row, ...changes });
+  saveRow(store, table, { ...getRow(store, table, id), ...changes });
 }
 
 /** Inserts a row that the app derives itself, with `updatedAt` 0 and only if its id is unknown. */

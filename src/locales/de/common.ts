@@ -68,12 +68,13 @@ export const validation: typeof en.validation = {
 
 export const errors: typeof en.errors = {
   saveFailed: 'Das Speichern hat nicht geklappt. Versuch es noch einmal.',
+  rowDeleted: 'Nicht gespeichert: Das wurde auf einem anderen Handy gelöscht.',
   crashTitle: 'Da ist etwas schiefgelaufen',
   crashMessage: 'Alles, was du gespeichert hast, ist noch auf diesem Handy.',
   databaseTitle: 'Deine Daten lassen sich nicht öffnen',
   databaseMessage:
     'Es wurde nichts gelöscht. Prüfe, ob auf deinem Handy Speicher frei ist, und versuch es noch einmal.',
   notFoundTitle: 'Diese Seite gibt es nicht',
-  notFoundMessage: 'Vielleicht ist der Link veraltet.',
+  notFoundMessage: 'Vielleicht wurde der Inhalt gelöscht, oder der Link ist veraltet.',
   notFoundAction: 'Zu „Heute“',
 };

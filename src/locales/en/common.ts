@@ -66,12 +66,13 @@ export const validation = {
 
 export const errors = {
   saveFailed: 'That could not be saved. Please try again.',
+  rowDeleted: 'Not saved, because this was deleted on another phone.',
   crashTitle: 'Something went wrong',
   crashMessage: 'Everything you saved is still on this phone.',
   databaseTitle: 'Your data could not be opened',
   databaseMessage:
     'Nothing has been deleted. Check that your phone has free storage, then try again.',
   notFoundTitle: 'This page does not exist',
-  notFoundMessage: 'The link may be out of date.',
+  notFoundMessage: 'It may have been deleted, or the link is out of date.',
   notFoundAction: 'Go to Today',
 };

@@ -9,7 +9,7 @@ import {
   type RecurringEntry,
 } from '@/domain/recurrence';
 import type { TransactionInput } from '@/domain/transactions';
-import { createRow, deleteRow, findRow, insertGeneratedRow, updateRow } from '@/storage/rows';
+import { createRow, deleteRow, getRow, insertGeneratedRow, updateRow } from '@/storage/rows';
 import { recurringEntries, transactions } from '@/storage/schema';
 import type { Store } from '@/storage/store';
 
@@ -96,8 +96,7 @@ export function updateRecurringEntry(
   today: string,
 ): void {
   writeAndMaterialize(store, today, () => {
-    const entry = findRow(store, recurringEntries, id);
-    if (!entry) return;
+    const entry = getRow(store, recurringEntries, id);
     // An entry for the 31st keeps its start date when it is saved with 28 February as next due.
     const isSameSchedule =
       fields.interval === entry.interval && findNextOccurrence(entry, date) === date;
@@ -115,8 +114,7 @@ export function pauseRecurringEntry(store: Store, id: string, today: string): vo
 /** Creates nothing for the dates that passed during the pause. */
 export function resumeRecurringEntry(store: Store, id: string, today: string): void {
   writeAndMaterialize(store, today, () => {
-    const entry = findRow(store, recurringEntries, id);
-    if (!entry) return;
+    const entry = getRow(store, recurringEntries, id);
     const nextDue = findUpcomingDueDate(entry, today);
     updateRow(store, recurringEntries, id, { active: true, nextDue });
   });

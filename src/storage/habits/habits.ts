@@ -3,7 +3,14 @@ import { eq, sql } from 'drizzle-orm';
 import { type Habit, type HabitInput } from '@/domain/habits';
 import { changeSchedule } from '@/domain/habitSchedules';
 import { definePreparedQuery } from '@/storage/preparedQueries';
-import { createRow, deleteMatchingRows, deleteRow, findRow, updateRow } from '@/storage/rows';
+import {
+  createRow,
+  deleteMatchingRows,
+  deleteRow,
+  findRow,
+  getRow,
+  updateRow,
+} from '@/storage/rows';
 import { habitChecks, habits } from '@/storage/schema';
 import type { Store } from '@/storage/store';
 
@@ -32,8 +39,7 @@ export function addHabit(store: Store, { title, weekdays }: HabitInput, today: s
 
 /** `input.weekdays` applies from `today` on. */
 export function updateHabit(store: Store, id: string, input: HabitInput, today: string): void {
-  const habit = findHabit(store, id);
-  if (!habit) return;
+  const habit = getRow(store, habits, id);
   const schedules = changeSchedule(habit.schedules, input.weekdays, today);
   updateRow(store, habits, id, { title: input.title, schedules });
 }

@@ -4,7 +4,7 @@ import type { FoodEntryInput } from '@/domain/foodForms';
 import type { Food } from '@/domain/foods';
 import { calculateNutrients, createPortion, type FoodEntry } from '@/domain/nutrition';
 import { definePreparedQuery } from '@/storage/preparedQueries';
-import { createRow, findRow, saveRow } from '@/storage/rows';
+import { createRow, findRow, getRow, saveRow } from '@/storage/rows';
 import { foodEntries, foods } from '@/storage/schema';
 import type { Store } from '@/storage/store';
 
@@ -42,8 +42,7 @@ export function saveFoodEntry(
 
 /** Recalculates from the values frozen on the entry, whatever has happened to its food. */
 export function updateFoodEntry(store: Store, id: string, input: FoodEntryInput): void {
-  const entry = findRow(store, foodEntries, id);
-  if (!entry) return;
+  const entry = getRow(store, foodEntries, id);
   saveRow(store, foodEntries, { ...entry, ...input, ...calculateNutrients(entry, input.amountG) });
 }
 
