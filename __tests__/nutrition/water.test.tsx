@@ -35,7 +35,7 @@ it('names the day in the confirmation when it is not today', async () => {
 
   await pressControl('Add 250 ml of water');
 
-  expect(screen.getByText('Yesterday: 250 ml of water added')).toBeOnTheScreen();
+  expect(screen.getByText('Yesterday · 250 ml of water added')).toBeOnTheScreen();
 });
 
 it('dismisses the confirmation on a tap', async () => {

@@ -24,7 +24,7 @@ export function useLogConfirmation(
   return (rows, message) => {
     const date = rows[0]?.date ?? today;
     systemUi.playHaptic('light');
-    const datePrefix = date === today ? '' : `${formatRelativeDate(date, 'short')}: `;
+    const datePrefix = date === today ? '' : `${formatRelativeDate(date, 'short')} · `;
     showUndoToast(datePrefix + message, (store) =>
       rows.forEach(({ id }) => deleteLoggedRow(store, id)),
     );

@@ -3,7 +3,7 @@ import type * as en from '@/locales/en/goals';
 export const goals: typeof en.goals = {
   add: 'Ziel hinzufügen',
   emptyTitle: 'Noch keine Ziele',
-  emptyMessage: 'Leg Start- und Zielwert fest und sieh, wie weit du bist.',
+  emptyMessage: 'Setz dir ein Ziel und sieh, wie weit du bist.',
   start: 'Startwert',
   target: 'Zielwert',
   deadline: 'Stichtag',

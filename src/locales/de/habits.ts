@@ -6,7 +6,7 @@ export const habits: typeof en.habits = {
   addTitle: 'Neue Gewohnheit',
   editTitle: 'Gewohnheit bearbeiten',
   emptyTitle: 'Noch keine Gewohnheiten',
-  emptyMessage: 'Leg die Wochentage fest und hak ab, was erledigt ist.',
+  emptyMessage: 'Wähle die Tage und hak Erledigtes ab.',
   titleLabel: 'Titel',
   titlePlaceholder: 'z. B. 20 Seiten lesen',
   weekdaysLabel: 'Tage',

@@ -1,7 +1,7 @@
 export const goals = {
   add: 'Add goal',
   emptyTitle: 'No goals yet',
-  emptyMessage: 'Set a start and a target, and see how far you are.',
+  emptyMessage: 'Set a goal and follow your progress.',
   start: 'Start',
   target: 'Target',
   deadline: 'Deadline',
