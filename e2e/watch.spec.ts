@@ -79,7 +79,7 @@ test.describe('in the United States', () => {
     const watch = new Watch(page);
     await app.openScenario({ path: '/settings' });
     await app.pressControl(/^Currency/);
-    await page.getByRole('main').locator('input').fill('JPY');
+    await app.typeText('Search currencies', 'JPY');
     await app.pressControl(/JPY/);
     await app.restartApp('/finance');
 
