@@ -1,4 +1,3 @@
-import { createCredentials, createTestAccount, waitForCode } from '../dev/server/testAccounts';
 import {
   openAccountScreen,
   openSignedIn,
@@ -10,6 +9,7 @@ import {
 import type { App } from './support/App';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/test';
+import { createCredentials, createTestAccount, waitForCode } from '../dev/server/testAccounts';
 
 const LOGGED_WATER = 'Water: 250 of 2,500 ml';
 

@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
-import { readArchive } from '../__tests__/support/readExport';
 import { expect, test } from './support/test';
+import { readArchive } from '../__tests__/support/readExport';
 
 test('exports a zip with a CSV file for each table', async ({ app, page }) => {
   await app.openScenario({ scenario: 'demo', path: '/export' });

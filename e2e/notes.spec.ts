@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import type { PromptAnswer } from '../dev/fakes/FakeBiometricAuthenticator';
 import { expect, test } from './support/test';
+import type { PromptAnswer } from '../dev/fakes/FakeBiometricAuthenticator';
 
 function setPromptAnswer(page: Page, answer: PromptAnswer) {
   return page.evaluate(

@@ -1,14 +1,14 @@
-import { randomUUID } from 'node:crypto';
 import type { Route } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 
 import { createApiClient } from '@/api/client';
 import { sendChanges, type Change } from '@/api/sync';
 
-import { setFailureMode } from '../dev/server/devServerApi';
-import { createTestAccount } from '../dev/server/testAccounts';
 import { openSignedIn, signIn } from './support/account';
 import { API_URL } from './support/environment';
 import { expect, test } from './support/test';
+import { setFailureMode } from '../dev/server/devServerApi';
+import { createTestAccount } from '../dev/server/testAccounts';
 
 function createMillilitreChange(): Change {
   const payload = { date: '2027-01-22', amountMl: 1, createdAt: 1, origin: 'phone' } as const;

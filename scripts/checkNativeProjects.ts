@@ -1,9 +1,8 @@
+import { AndroidConfig } from 'expo/config-plugins';
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
-
-import { AndroidConfig } from 'expo/config-plugins';
 
 import germanTexts from '@/locales/de/native.json';
 import englishTexts from '@/locales/en/native.json';

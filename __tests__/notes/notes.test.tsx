@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
 import { QueryClientProvider, type QueryClient } from '@tanstack/react-query';
+import { screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 
 import type { AppStatus } from '@/services/appState';

@@ -1,9 +1,9 @@
 import { openHealthCache } from '@/storage/health/openHealthCache';
 import { openStore } from '@/storage/openStore';
 
+import { DEFAULT_NOW } from './dates';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { createMemoryDevice, type FakeDevice } from '../../dev/fakes/FakeDevice';
-import { DEFAULT_NOW } from './dates';
 
 /** All fakes, the main database and the health cache. With `existingDevice`, this is a restart. */
 export async function createTestServices(existingDevice?: FakeDevice) {

@@ -1,9 +1,9 @@
-import { openStore } from '@/storage/openStore';
 import { createClock } from '@/services/clock';
+import { openStore } from '@/storage/openStore';
 
+import { DEFAULT_NOW } from './dates';
 import { createFakeDatabases } from '../../dev/fakes/FakeDatabases';
 import { createMemoryDevice } from '../../dev/fakes/FakeDevice';
-import { DEFAULT_NOW } from './dates';
 
 /** An empty, migrated database on a clock that stands still until `setTime`. */
 export async function createTestStore(now = DEFAULT_NOW) {

@@ -5,10 +5,10 @@ import { ServicesContext } from '@/context/services';
 import { openStore } from '@/storage/openStore';
 import type { Store } from '@/storage/store';
 
+import { DEFAULT_NOW } from './dates';
 import { createFakeServices, type FakeServices } from '../../dev/fakes/createFakeServices';
 import { createMemoryDevice, type FakeDevice } from '../../dev/fakes/FakeDevice';
 import { applyScenario, type Scenario } from '../../dev/scenarios/applyScenario';
-import { DEFAULT_NOW } from './dates';
 
 // The router's testing library installs Reanimated's mock, which lacks hooks that the app uses.
 jest.dontMock('react-native-reanimated');

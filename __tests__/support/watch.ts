@@ -7,10 +7,10 @@ import { categories } from '@/storage/schema';
 import { saveProfile } from '@/storage/settings/profile';
 import type { Store } from '@/storage/store';
 
-import { ENGLISH_LOCALE, type FakeDevice } from '../../dev/fakes/FakeDevice';
-import phoneMessage from '../../targets/watch-tests/Fixtures/phone-message.json';
 import { createTestServices } from './createTestServices';
 import { TODAY } from './dates';
+import { ENGLISH_LOCALE, type FakeDevice } from '../../dev/fakes/FakeDevice';
+import phoneMessage from '../../targets/watch-tests/Fixtures/phone-message.json';
 
 export const PROFILE = createDefaultProfile(ENGLISH_LOCALE);
 export const ENGLISH = { localeTag: 'en-GB', t: createI18n('en-GB').t };

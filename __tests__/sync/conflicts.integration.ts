@@ -1,5 +1,5 @@
-import { addHabit } from '@/storage/habits/habits';
 import { saveHabitCheck } from '@/storage/habits/habitChecks';
+import { addHabit } from '@/storage/habits/habits';
 import { deleteRow } from '@/storage/rows';
 import { habitChecks, planItems } from '@/storage/schema';
 

@@ -4,10 +4,10 @@ import wasmUrl from 'sql.js/dist/sql-wasm-browser.wasm';
 
 import type { DeviceLocale } from '@/domain/profile';
 
+import { URL_PARAMETERS } from './urlParameters';
 import { createFakeServices, type FakeServices } from '../fakes/createFakeServices';
 import type { FakeStorage } from '../fakes/FakeDevice';
 import { applyScenario, isScenario } from '../scenarios/applyScenario';
-import { URL_PARAMETERS } from './urlParameters';
 
 const DEFAULT_API_URL = 'http://127.0.0.1:8080';
 const CURRENCIES_BY_REGION: Record<string, string> = { US: 'USD', GB: 'GBP', CH: 'CHF', JP: 'JPY' };

@@ -1,9 +1,9 @@
 import type { PhoneMessage, WatchMessage } from '@/domain/watch/messages';
 
+import { calculateWatchTotals } from './FakeWatch';
 import phoneMessage from '../../targets/watch-tests/Fixtures/phone-message.json';
 import totalsCases from '../../targets/watch-tests/Fixtures/totals.json';
 import watchMessage from '../../targets/watch-tests/Fixtures/watch-message.json';
-import { calculateWatchTotals } from './FakeWatch';
 
 describe('calculateWatchTotals, like the watch app,', () => {
   it.each(totalsCases)('$name', ({ today, entryDate, expected }) => {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { PROMPT_ANSWERS } from '../fakes/FakeCamera';
 import { ControlGroup, StateCheckbox, StateSelect, type ControlsProps } from './controls';
+import { PROMPT_ANSWERS } from '../fakes/FakeCamera';
 
 /** The dev server's catalog has all of these but the last. */
 const EXAMPLE_BARCODES = {

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { shiftDate, toInstant } from '@/domain/dates';
 
-import { DATABASE_FAILURES } from '../fakes/FakeDatabases';
 import {
   ControlGroup,
   StateCheckbox,
@@ -11,6 +10,7 @@ import {
   useFakeValue,
   type ControlsProps,
 } from './controls';
+import { DATABASE_FAILURES } from '../fakes/FakeDatabases';
 
 function ClockControls({ services: { clock } }: ControlsProps): ReactElement {
   const { date, time } = useClockReading(clock);

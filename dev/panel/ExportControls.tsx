@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react';
 
-import { SHARING_FAILURES, type SharedFile } from '../fakes/FakeFileSharing';
 import { ControlGroup, StateSelect, useFakeValue, type ControlsProps } from './controls';
+import { SHARING_FAILURES, type SharedFile } from '../fakes/FakeFileSharing';
 
 function downloadFile({ fileName, mimeType, bytes }: SharedFile): void {
   const link = document.createElement('a');

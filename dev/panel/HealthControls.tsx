@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 
 import { toLocalDate } from '@/domain/dates';
 
+import { ControlGroup, StateSelect, useFakeValue, type ControlsProps } from './controls';
 import {
   HEALTH_DATASETS,
   HEALTH_PERMISSIONS,
   HEALTH_READ_RESULTS,
 } from '../fakes/FakeHealthSource';
-import { ControlGroup, StateSelect, useFakeValue, type ControlsProps } from './controls';
 
 export function HealthControls({ services }: ControlsProps): ReactElement {
   const { healthSource, appState, clock } = services;

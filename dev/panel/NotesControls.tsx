@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { UNLOCK_METHODS } from '@/services/biometricAuthenticator';
 import { NOTES_KEY_NAME } from '@/storage/notes/notesKey';
 
-import { PROMPT_ANSWERS } from '../fakes/FakeBiometricAuthenticator';
 import {
   ControlGroup,
   StateCheckbox,
@@ -11,6 +10,7 @@ import {
   useFakeValue,
   type ControlsProps,
 } from './controls';
+import { PROMPT_ANSWERS } from '../fakes/FakeBiometricAuthenticator';
 
 export function NotesControls({ services }: ControlsProps): ReactElement {
   const { unlockMethod, promptAnswer, promptCount } = services.biometricAuthenticator;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { SCENARIOS } from '../scenarios/applyScenario';
 import { ControlGroup } from './controls';
+import { SCENARIOS } from '../scenarios/applyScenario';
 
 export function ScenarioControls(): ReactElement {
   return (

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 
+import { ControlGroup, type ControlsProps } from './controls';
 import {
   FAILURE_MODES,
   findCode,
@@ -9,7 +10,6 @@ import {
   TEST_LOGIN,
   type FailureMode,
 } from '../server/devServerApi';
-import { ControlGroup, type ControlsProps } from './controls';
 
 const UNREACHABLE_TEXT = 'Server unreachable';
 

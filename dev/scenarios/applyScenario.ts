@@ -5,10 +5,10 @@ import { openStore } from '@/storage/openStore';
 import { isOnboardingComplete, saveProfile } from '@/storage/settings/profile';
 import { saveTargets } from '@/storage/settings/targets';
 
-import type { FakeServices } from '../fakes/createFakeServices';
 import { connectHealth } from './connectHealth';
 import { seedHistory } from './seedHistory';
 import { seedNotes } from './seedNotes';
+import type { FakeServices } from '../fakes/createFakeServices';
 
 export const SCENARIOS = ['fresh-install', 'onboarded', 'demo', 'ten-years'] as const;
 export type Scenario = (typeof SCENARIOS)[number];

@@ -2,8 +2,8 @@ import { grantedHealthTypes } from '@/storage/health/connection';
 import { openHealthCache } from '@/storage/health/openHealthCache';
 import type { Store } from '@/storage/store';
 
-import type { FakeServices } from '../fakes/createFakeServices';
 import { seedHealthCache } from './seedHealthCache';
+import type { FakeServices } from '../fakes/createFakeServices';
 
 export async function connectHealth(
   services: FakeServices,

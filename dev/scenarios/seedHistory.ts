@@ -3,11 +3,11 @@ import type { Language } from '@/domain/profile';
 import type { Store } from '@/storage/store';
 
 import { createRandom } from '../random';
-import type { SeedContext } from './seeding';
 import { seedFinance } from './seedFinance';
 import { seedGoals } from './seedGoals';
 import { seedHabits } from './seedHabits';
 import { seedHealth } from './seedHealth';
+import type { SeedContext } from './seeding';
 import { seedNutrition } from './seedNutrition';
 import { seedPlan } from './seedPlan';
 

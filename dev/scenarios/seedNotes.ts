@@ -4,8 +4,8 @@ import type { Language } from '@/domain/profile';
 import { openNotesStore } from '@/storage/notes/openNotesStore';
 import { notes } from '@/storage/notes/schema';
 
-import type { FakeServices } from '../fakes/createFakeServices';
 import { insertRows } from './seeding';
+import type { FakeServices } from '../fakes/createFakeServices';
 
 const DEMO_NOTES: ({ ageDays: number; time: string } & Record<Language, NoteText>)[] = [
   {

@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import type { Scenario } from '../../dev/scenarios/applyScenario';
 import { API_URL } from './environment';
+import type { Scenario } from '../../dev/scenarios/applyScenario';
 
 type Role = Parameters<Page['getByRole']>[0];
 

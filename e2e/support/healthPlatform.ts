@@ -1,6 +1,6 @@
+import type { App } from './App';
 import type { FakeHealthSource } from '../../dev/fakes/FakeHealthSource';
 import type { FakeState } from '../../dev/fakes/FakeState';
-import type { App } from './App';
 
 type StateName =
   'simulatedPlatform' | 'availability' | 'permission' | 'dataset' | 'readResult' | 'dayOverrides';

@@ -1,6 +1,6 @@
-import { createEntries, createGoal } from '../../__tests__/support/goals';
 import { calculateLineValue, createGoalChartData } from './goalChart';
 import { applyGoalEntries } from './goalEntries';
+import { createEntries, createGoal } from '../../__tests__/support/goals';
 
 const TODAY = '2027-01-22';
 const ENTRIES = applyGoalEntries(

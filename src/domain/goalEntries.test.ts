@@ -1,10 +1,10 @@
-import { createEntries, WEIGHT_GOAL } from '../../__tests__/support/goals';
 import {
   applyGoalEntries,
   calculateCurrentValue,
   findAchievementDate,
   previewGoalEntry,
 } from './goalEntries';
+import { createEntries, WEIGHT_GOAL } from '../../__tests__/support/goals';
 
 it('adds 0.1 and 0.2 to exactly 0.3', () => {
   const entries = createEntries(['2027-01-01', 'delta', 0.1], ['2027-01-02', 'delta', 0.2]);

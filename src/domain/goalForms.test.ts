@@ -1,4 +1,3 @@
-import { SAVINGS_GOAL, WEIGHT_GOAL } from '../../__tests__/support/goals';
 import {
   createGoalEntrySchema,
   createGoalSchema,
@@ -6,6 +5,7 @@ import {
   toGoalEntryInput,
 } from './goalForms';
 import { findFieldMessages } from './validation';
+import { SAVINGS_GOAL, WEIGHT_GOAL } from '../../__tests__/support/goals';
 
 const DATE = '2027-01-22';
 

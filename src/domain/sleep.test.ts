@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { createInterval } from '../../__tests__/support/dates';
 import { sumValues } from './numbers';
 import { calculateSleepMinutesByDate, listSleepPeriods } from './sleep';
+import { createInterval } from '../../__tests__/support/dates';
 
 function calculateMinutes(...intervals: [string, string][]) {
   return Object.fromEntries(

@@ -1,15 +1,14 @@
+import { sql } from 'drizzle-orm';
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { sql } from 'drizzle-orm';
-
-import { createFakeServices } from '../../dev/fakes/createFakeServices';
-import { MAIN_DATABASE_FILE } from '../../dev/fakes/FakeDatabases';
-import { createMemoryDevice } from '../../dev/fakes/FakeDevice';
 import { getMonthOverview } from './finance/totals';
 import { getDayTotals } from './nutrition/totals';
 import { openStore } from './openStore';
 import { isOnboardingComplete } from './settings/profile';
+import { createFakeServices } from '../../dev/fakes/createFakeServices';
+import { MAIN_DATABASE_FILE } from '../../dev/fakes/FakeDatabases';
+import { createMemoryDevice } from '../../dev/fakes/FakeDevice';
 
 async function openFixture(fileName: string) {
   const bytes = readFileSync(path.join(__dirname, 'fixtures', fileName));

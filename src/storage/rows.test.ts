@@ -1,8 +1,8 @@
-import { createTestStore } from '../../__tests__/support/createTestStore';
-import { listQueueRows } from '../../__tests__/support/syncedRows';
 import { createRow, deleteRow, findRow, insertGeneratedRow, saveRow, updateRow } from './rows';
 import { waterEntries } from './schema';
 import type { Store } from './store';
+import { createTestStore } from '../../__tests__/support/createTestStore';
+import { listQueueRows } from '../../__tests__/support/syncedRows';
 
 const FIELDS = { date: '2027-01-22', amountMl: 250, createdAt: 1, origin: 'phone' } as const;
 

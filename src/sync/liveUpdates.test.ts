@@ -1,8 +1,8 @@
+import { startLiveUpdates } from './liveUpdates';
+import { saveToken } from './token';
 import { createTestStore } from '../../__tests__/support/createTestStore';
 import { createFakeServices } from '../../dev/fakes/createFakeServices';
 import { createMemoryDevice } from '../../dev/fakes/FakeDevice';
-import { startLiveUpdates } from './liveUpdates';
-import { saveToken } from './token';
 
 let sockets: FakeWebSocket[];
 

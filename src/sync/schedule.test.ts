@@ -1,13 +1,13 @@
 import { syncCursor } from '@/storage/sync/syncState';
 
+import type { SyncStatus } from './runner';
+import { startSyncSchedule } from './schedule';
 import { createTestStore } from '../../__tests__/support/createTestStore';
 import { addItem } from '../../__tests__/support/syncedRows';
 import { createFakeAppState } from '../../dev/fakes/FakeAppState';
 import { createMemoryDevice } from '../../dev/fakes/FakeDevice';
 import { createFakeNetworkStatus } from '../../dev/fakes/FakeNetworkStatus';
 import { createFakeState } from '../../dev/fakes/FakeState';
-import type { SyncStatus } from './runner';
-import { startSyncSchedule } from './schedule';
 
 const IDLE: SyncStatus = { isSyncing: false, progress: null, failure: null, failureCount: 0 };
 const THIRD_FAILURE: SyncStatus = { ...IDLE, failure: 'serverError', failureCount: 3 };

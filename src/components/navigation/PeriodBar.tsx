@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
@@ -7,7 +8,6 @@ import { PillButton } from '@/components/ui/PillButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { useIsCompact } from '@/hooks/useIsCompact';
-import { useTranslation } from 'react-i18next';
 
 interface Props {
   label: string;

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 
-import { decodeText, readArchive } from '../../../__tests__/support/readExport';
 import { createCsvEncoder, createJsonEncoder, type ExportRecord } from './encoders';
+import { decodeText, readArchive } from '../../../__tests__/support/readExport';
 
 function encodePages(createEncoder: typeof createCsvEncoder, pages: ExportRecord[][]) {
   const chunks: Uint8Array[] = [];

@@ -1,10 +1,10 @@
 import type { Language } from '@/domain/profile';
 import { createI18n } from '@/locales/i18n';
 
-import { createGoal, WEIGHT_GOAL } from '../../../__tests__/support/goals';
 import { createDateFormatter } from './dates';
 import { createGoalFormatter } from './goals';
 import { createNumberFormatter } from './numbers';
+import { createGoal, WEIGHT_GOAL } from '../../../__tests__/support/goals';
 
 function createFormatter(language: Language = 'en') {
   const today = '2027-01-22';

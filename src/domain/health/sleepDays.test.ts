@@ -1,5 +1,5 @@
-import { createSample } from '../../../__tests__/support/healthSamples';
 import { findMedianSleepTime, listSleepDays } from './sleepDays';
+import { createSample } from '../../../__tests__/support/healthSamples';
 
 function createPeriod(startTime: string, endTime: string) {
   const [start, end] = [Date.parse(startTime), Date.parse(endTime)];

@@ -1,10 +1,10 @@
-import { createSample } from '../../../__tests__/support/healthSamples';
 import {
   listSuggestedWorkoutTypes,
   listWorkoutTotals,
   removeDuplicateWorkouts,
   type Workout,
 } from './workouts';
+import { createSample } from '../../../__tests__/support/healthSamples';
 
 function createWorkout(id: string, startMinute: number, minutes: number, kcal?: number): Workout {
   const [start, end] = [startMinute * 60_000, (startMinute + minutes) * 60_000];

@@ -1,3 +1,4 @@
+import { parseWatchMessage } from './parseWatchMessage';
 import {
   createEntry,
   encodeMessage,
@@ -7,7 +8,6 @@ import {
   WATER,
 } from '../../../__tests__/support/watch';
 import watchMessage from '../../../targets/watch-tests/Fixtures/watch-message.json';
-import { parseWatchMessage } from './parseWatchMessage';
 
 const changeFood = (changes: object) => ({ ...FOOD, food: { ...FOOD.food, ...changes } });
 

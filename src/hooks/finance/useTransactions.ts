@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { DateRange } from '@/domain/dates';
 import type { Transaction, TransactionInput } from '@/domain/transactions';
-import { useLogConfirmation } from '@/hooks/useLogConfirmation';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useLogConfirmation } from '@/hooks/useLogConfirmation';
 import { useStoreQuery } from '@/hooks/useStoreQuery';
 import { useStoreWrite } from '@/hooks/useStoreWrite';
 import {

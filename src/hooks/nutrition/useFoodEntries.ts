@@ -5,6 +5,7 @@ import type { Food } from '@/domain/foods';
 import { sumNutrients, type DatedMeal, type FoodEntry, type Nutrients } from '@/domain/nutrition';
 import type { RowFields } from '@/domain/rows';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
+import { useLogConfirmation } from '@/hooks/useLogConfirmation';
 import { useStoreQuery } from '@/hooks/useStoreQuery';
 import { useStoreWrite } from '@/hooks/useStoreWrite';
 import {
@@ -16,7 +17,6 @@ import {
 import { addFood } from '@/storage/nutrition/foods';
 import { deleteRow } from '@/storage/rows';
 import { foodEntries } from '@/storage/schema';
-import { useLogConfirmation } from '@/hooks/useLogConfirmation';
 
 import { useNutrientFormatter } from './useNutrientFormatter';
 

@@ -6,6 +6,7 @@ import { useProfile } from '@/hooks/settings/useProfile';
 import { useTargets } from '@/hooks/settings/useTargets';
 import { useDeleteWithUndo } from '@/hooks/useDeleteWithUndo';
 import { useFormatter } from '@/hooks/useFormatter';
+import { useLogConfirmation } from '@/hooks/useLogConfirmation';
 import { useStoreQuery } from '@/hooks/useStoreQuery';
 import { useStoreWrite } from '@/hooks/useStoreWrite';
 import {
@@ -16,7 +17,6 @@ import {
 } from '@/storage/nutrition/waterEntries';
 import { deleteRow } from '@/storage/rows';
 import { waterEntries } from '@/storage/schema';
-import { useLogConfirmation } from '@/hooks/useLogConfirmation';
 
 export function useWaterEntries(date: string): WaterEntry[] {
   return useStoreQuery(['waterEntries', date], [waterEntries], (store) =>

@@ -5,9 +5,9 @@ import { Platform } from 'react-native';
 
 import type { NotesDatabase } from '@/services/notesDatabase';
 
-import { excludeFromBackup } from '../../../modules/backup-exclusion';
 import { createDatabase } from './createDatabase';
 import { applyKey, encodeKey } from './sqlCipher';
+import { excludeFromBackup } from '../../../modules/backup-exclusion';
 
 const FILE_NAME = 'notes.db';
 const KEY_BYTE_COUNT = 32;

@@ -10,12 +10,12 @@ import { createRow, deleteRow } from '@/storage/rows';
 import { habitChecks, habits, transactions, waterEntries } from '@/storage/schema';
 import type { Store } from '@/storage/store';
 
+import { EXPORT_TABLES } from './exportTables';
+import { writeExport, type ExportOptions } from './writeExport';
 import { createTestServices } from '../../../__tests__/support/createTestServices';
 import { createSample, createWeightInput } from '../../../__tests__/support/healthSamples';
 import { decodeText, readArchive } from '../../../__tests__/support/readExport';
 import { insertRows } from '../../../dev/scenarios/seeding';
-import { EXPORT_TABLES } from './exportTables';
-import { writeExport, type ExportOptions } from './writeExport';
 
 const DATE = '2027-01-22';
 const NOON = Date.parse(`${DATE}T12:00:00`);

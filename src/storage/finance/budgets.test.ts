@@ -3,10 +3,10 @@ import { createRow } from '@/storage/rows';
 import { budgets } from '@/storage/schema';
 import type { Store } from '@/storage/store';
 
-import { createTestStore } from '../../../__tests__/support/createTestStore';
-import { addExpense, addIncome, FOOD_ID, HOUSING_ID } from '../../../__tests__/support/finance';
 import { deleteBudget, listBudgets, listBudgetUsage, saveBudget } from './budgets';
 import { insertBuiltInCategories, updateCategory } from './categories';
+import { createTestStore } from '../../../__tests__/support/createTestStore';
+import { addExpense, addIncome, FOOD_ID, HOUSING_ID } from '../../../__tests__/support/finance';
 
 let store: Store;
 let setTime: (isoTime: string) => void;

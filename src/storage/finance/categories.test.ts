@@ -1,5 +1,12 @@
 import type { Store } from '@/storage/store';
 
+import {
+  addCategory,
+  insertBuiltInCategories,
+  listCategories,
+  listMostUsedCategories,
+  updateCategory,
+} from './categories';
 import { createTestStore } from '../../../__tests__/support/createTestStore';
 import {
   addExpense,
@@ -8,13 +15,6 @@ import {
   HOUSING_ID,
   TRAVEL_ID,
 } from '../../../__tests__/support/finance';
-import {
-  addCategory,
-  insertBuiltInCategories,
-  listCategories,
-  listMostUsedCategories,
-  updateCategory,
-} from './categories';
 
 let store: Store;
 

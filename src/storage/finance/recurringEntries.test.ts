@@ -6,9 +6,6 @@ import { deleteRow, updateRow } from '@/storage/rows';
 import { recurringEntries, syncQueue, transactions } from '@/storage/schema';
 import type { Store } from '@/storage/store';
 
-import { createTestStore } from '../../../__tests__/support/createTestStore';
-import { addExpense, addRent, listAllTransactions, RENT } from '../../../__tests__/support/finance';
-import { listQueueRows } from '../../../__tests__/support/syncedRows';
 import {
   deleteRecurringEntry,
   listRecurringEntries,
@@ -19,6 +16,9 @@ import {
   updateRecurringEntry,
   type RecurringEntryInput,
 } from './recurringEntries';
+import { createTestStore } from '../../../__tests__/support/createTestStore';
+import { addExpense, addRent, listAllTransactions, RENT } from '../../../__tests__/support/finance';
+import { listQueueRows } from '../../../__tests__/support/syncedRows';
 
 let store: Store;
 

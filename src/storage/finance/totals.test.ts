@@ -6,11 +6,11 @@ import { TRANSACTION_KINDS } from '@/domain/transactions';
 import { transactions } from '@/storage/schema';
 import type { Store } from '@/storage/store';
 
+import { pauseRecurringEntry } from './recurringEntries';
+import { getMonthOverview } from './totals';
 import { createTestStore } from '../../../__tests__/support/createTestStore';
 import { TODAY } from '../../../__tests__/support/dates';
 import { addExpense, addIncome, addRent } from '../../../__tests__/support/finance';
-import { pauseRecurringEntry } from './recurringEntries';
-import { getMonthOverview } from './totals';
 
 let store: Store;
 

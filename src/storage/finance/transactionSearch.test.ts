@@ -2,10 +2,10 @@ import { EMPTY_FILTER } from '@/domain/transactionSearch';
 import { createI18n } from '@/locales/i18n';
 import type { Store } from '@/storage/store';
 
-import { createTestStore } from '../../../__tests__/support/createTestStore';
-import { addExpense, addIncome, FOOD_ID, TRAVEL_ID } from '../../../__tests__/support/finance';
 import { insertBuiltInCategories } from './categories';
 import { searchTransactions, type TransactionSearch } from './transactionSearch';
+import { createTestStore } from '../../../__tests__/support/createTestStore';
+import { addExpense, addIncome, FOOD_ID, TRAVEL_ID } from '../../../__tests__/support/finance';
 
 const { t } = createI18n('de-DE');
 

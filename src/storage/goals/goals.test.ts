@@ -1,10 +1,10 @@
 import type { GoalEntryInput } from '@/domain/goalEntries';
 import { goalEntries } from '@/storage/schema';
 
-import { createTestStore } from '../../../__tests__/support/createTestStore';
-import { WEIGHT_GOAL } from '../../../__tests__/support/goals';
 import { addGoalEntry, listGoalEntries } from './goalEntries';
 import { addGoal, deleteGoalWithEntries, findGoal, updateGoal } from './goals';
+import { createTestStore } from '../../../__tests__/support/createTestStore';
+import { WEIGHT_GOAL } from '../../../__tests__/support/goals';
 
 async function createStoredGoal() {
   const { store, setTime } = await createTestStore();

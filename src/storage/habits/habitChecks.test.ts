@@ -6,10 +6,10 @@ import { ALL_WEEKDAYS } from '@/domain/habitSchedules';
 import { habitChecks } from '@/storage/schema';
 import type { Store } from '@/storage/store';
 
-import { createTestStore } from '../../../__tests__/support/createTestStore';
-import { TODAY } from '../../../__tests__/support/dates';
 import { listHabitStatuses, saveHabitCheck } from './habitChecks';
 import { addHabit } from './habits';
+import { createTestStore } from '../../../__tests__/support/createTestStore';
+import { TODAY } from '../../../__tests__/support/dates';
 
 function addCheckedHabit(store: Store, doneDates: string[], weekdays = ALL_WEEKDAYS) {
   const habit = addHabit(store, { title: 'Stretch', weekdays }, '2020-01-01');

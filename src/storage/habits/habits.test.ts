@@ -1,8 +1,5 @@
 import { habitChecks, tombstones } from '@/storage/schema';
 
-import { createTestStore } from '../../../__tests__/support/createTestStore';
-import { TODAY } from '../../../__tests__/support/dates';
-import { listQueueRows } from '../../../__tests__/support/syncedRows';
 import { deriveHabitCheckId, listDoneDates, saveHabitCheck } from './habitChecks';
 import {
   addHabit,
@@ -12,6 +9,9 @@ import {
   setHabitArchived,
   updateHabit,
 } from './habits';
+import { createTestStore } from '../../../__tests__/support/createTestStore';
+import { TODAY } from '../../../__tests__/support/dates';
+import { listQueueRows } from '../../../__tests__/support/syncedRows';
 
 const READING = { title: 'Read', weekdays: [1, 3, 5] };
 

@@ -1,7 +1,7 @@
-import { createHealthFixture } from '../../../__tests__/support/createHealthFixture';
-import { createWeightInput } from '../../../__tests__/support/healthSamples';
 import { createHealthConnection } from './connection';
 import { addManualSample } from './manualSamples';
+import { createHealthFixture } from '../../../__tests__/support/createHealthFixture';
+import { createWeightInput } from '../../../__tests__/support/healthSamples';
 
 /** Connected, with a cached weight of 80 kg and a manual one of 79 kg. */
 async function createConnectedFixture() {

@@ -1,10 +1,10 @@
 import { HEALTH_TYPES, type HealthType } from '@/domain/health/samples';
 
-import { createInterval, TODAY } from '../../../__tests__/support/dates';
-import { createWeightInput } from '../../../__tests__/support/healthSamples';
-import { createHealthFixture } from '../../../__tests__/support/createHealthFixture';
 import { addManualSample } from './manualSamples';
 import { refreshHealthCache } from './refreshCache';
+import { createHealthFixture } from '../../../__tests__/support/createHealthFixture';
+import { createInterval, TODAY } from '../../../__tests__/support/dates';
+import { createWeightInput } from '../../../__tests__/support/healthSamples';
 
 async function createFixture() {
   const fixture = await createHealthFixture();

@@ -1,9 +1,9 @@
-import { createTestServices } from '../../../__tests__/support/createTestServices';
-import { createSample, createWeightInput } from '../../../__tests__/support/healthSamples';
-import { listQueueRows } from '../../../__tests__/support/syncedRows';
 import { replaceCachedSamples } from './cache';
 import { addManualSample, updateManualSample } from './manualSamples';
 import { findLatestHealthSample, listHealthSamples, type HealthStores } from './samples';
+import { createTestServices } from '../../../__tests__/support/createTestServices';
+import { createSample, createWeightInput } from '../../../__tests__/support/healthSamples';
+import { listQueueRows } from '../../../__tests__/support/syncedRows';
 
 const WEEK = { startDate: '2027-01-16', endDate: '2027-01-22' };
 

@@ -1,14 +1,14 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { accessNotes } from '../../../__tests__/support/notes';
-import { createFakeServices } from '../../../dev/fakes/createFakeServices';
-import { createMemoryDevice } from '../../../dev/fakes/FakeDevice';
-import { NOTES_DATABASE_FILE } from '../../../dev/fakes/FakeNotesDatabase';
 import { eraseNotes } from './eraseNotes';
 import { listNotes, saveNote } from './notes';
 import { NOTES_KEY_NAME } from './notesKey';
 import { openNotesStore } from './openNotesStore';
+import { accessNotes } from '../../../__tests__/support/notes';
+import { createFakeServices } from '../../../dev/fakes/createFakeServices';
+import { createMemoryDevice } from '../../../dev/fakes/FakeDevice';
+import { NOTES_DATABASE_FILE } from '../../../dev/fakes/FakeNotesDatabase';
 
 const TEXT = { title: 'Bike', body: 'Spare key' };
 

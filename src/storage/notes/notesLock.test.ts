@@ -1,8 +1,8 @@
+import { listNotes, saveNote } from './notes';
+import { createNotesLock } from './notesLock';
 import { accessNotes } from '../../../__tests__/support/notes';
 import { createFakeServices } from '../../../dev/fakes/createFakeServices';
 import { createMemoryDevice } from '../../../dev/fakes/FakeDevice';
-import { listNotes, saveNote } from './notes';
-import { createNotesLock } from './notesLock';
 
 const PROMPT = { promptMessage: 'Unlock', cancelLabel: 'Cancel' };
 

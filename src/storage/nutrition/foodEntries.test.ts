@@ -1,10 +1,10 @@
 import { deleteRow } from '@/storage/rows';
 import { foods } from '@/storage/schema';
 
-import { createTestStore } from '../../../__tests__/support/createTestStore';
-import { addTestFood } from '../../../__tests__/support/foods';
 import { addFoodEntry, copyFoodEntries, listFoodEntries, updateFoodEntry } from './foodEntries';
 import { updateFood } from './foods';
+import { createTestStore } from '../../../__tests__/support/createTestStore';
+import { addTestFood } from '../../../__tests__/support/foods';
 
 const DATE = '2027-01-21';
 const NEXT_DATE = '2027-01-22';

@@ -1,10 +1,10 @@
 import { searchFoods, type Food } from '@/domain/foods';
 import type { Store } from '@/storage/store';
 
-import { createTestStore } from '../../../__tests__/support/createTestStore';
-import { addTestFood } from '../../../__tests__/support/foods';
 import { addFoodEntry } from './foodEntries';
 import { listRankedFoods, RANKED_ENTRY_COUNT } from './foods';
+import { createTestStore } from '../../../__tests__/support/createTestStore';
+import { addTestFood } from '../../../__tests__/support/foods';
 
 function logRepeatedly(store: Store, food: Food, entryCount: number, date = '2027-01-22') {
   for (let index = 0; index < entryCount; index++) {

@@ -2,9 +2,9 @@ import { AxiosError, create, type AxiosAdapter } from 'axios';
 
 import type { Store } from '@/storage/store';
 
+import { lookUpBarcode } from './lookUpBarcode';
 import { createTestStore } from '../../../__tests__/support/createTestStore';
 import { addTestFood } from '../../../__tests__/support/foods';
-import { lookUpBarcode } from './lookUpBarcode';
 
 const BARCODE = '4001234567890';
 const OAT_DRINK = {

@@ -1,9 +1,9 @@
-import { createTestStore } from '../../../__tests__/support/createTestStore';
-import { TODAY } from '../../../__tests__/support/dates';
-import { addTestFood } from '../../../__tests__/support/foods';
 import { addFoodEntry } from './foodEntries';
 import { getDayTotals, listDailyValues } from './totals';
 import { addWaterEntry } from './waterEntries';
+import { createTestStore } from '../../../__tests__/support/createTestStore';
+import { TODAY } from '../../../__tests__/support/dates';
+import { addTestFood } from '../../../__tests__/support/foods';
 
 const WEEK = { startDate: '2027-01-16', endDate: TODAY };
 

@@ -3,10 +3,10 @@ import fc from 'fast-check';
 import { updateRow } from '@/storage/rows';
 import { planItems, syncQueue } from '@/storage/schema';
 
+import { addPlanItem, listPlanItems, movePlanItem, updatePlanItem } from './planItems';
 import { createTestStore } from '../../../__tests__/support/createTestStore';
 import { TODAY } from '../../../__tests__/support/dates';
 import { listQueueRows } from '../../../__tests__/support/syncedRows';
-import { addPlanItem, listPlanItems, movePlanItem, updatePlanItem } from './planItems';
 
 const TOMORROW = '2027-01-23';
 

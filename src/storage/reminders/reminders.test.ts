@@ -4,9 +4,9 @@ import { saveHabitCheck } from '@/storage/habits/habitChecks';
 import { addHabit, setHabitArchived } from '@/storage/habits/habits';
 import { addPlanItem } from '@/storage/plan/planItems';
 
+import { listReminders, reminderPreferences } from './reminders';
 import { createTestStore } from '../../../__tests__/support/createTestStore';
 import { TODAY } from '../../../__tests__/support/dates';
-import { listReminders, reminderPreferences } from './reminders';
 
 const DENTIST = { date: TODAY, title: 'Dentist', startTime: '14:30', durationMin: 45 };
 const STRETCHING = { title: 'Stretch', weekdays: ALL_WEEKDAYS };

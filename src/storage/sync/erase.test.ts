@@ -2,11 +2,11 @@ import { sql } from 'drizzle-orm';
 
 import type { Store } from '@/storage/store';
 
+import { eraseMainDatabase, eraseSyncedEntries } from './erase';
 import { createTestServices } from '../../../__tests__/support/createTestServices';
 import { createTestStore } from '../../../__tests__/support/createTestStore';
 import { addItems } from '../../../__tests__/support/syncedRows';
 import { MAIN_DATABASE_FILE } from '../../../dev/fakes/FakeDatabases';
-import { eraseMainDatabase, eraseSyncedEntries } from './erase';
 
 /** Asks SQLite and not the schema module, so that a table missing from the module is found too. */
 function listTableNames({ database }: Store) {

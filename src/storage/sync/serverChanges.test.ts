@@ -4,8 +4,8 @@ import type { Change } from '@/api/sync';
 import { findRow } from '@/storage/rows';
 import { goals } from '@/storage/schema';
 
-import { createTestStore } from '../../../__tests__/support/createTestStore';
 import { applyServerChanges } from './serverChanges';
+import { createTestStore } from '../../../__tests__/support/createTestStore';
 
 const GOAL = {
   title: 'Savings',

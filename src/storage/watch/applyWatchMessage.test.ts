@@ -6,6 +6,8 @@ import { deleteRow } from '@/storage/rows';
 import { foods, waterEntries } from '@/storage/schema';
 import type { Store } from '@/storage/store';
 
+import { applyWatchMessage } from './applyWatchMessage';
+import { findReceipt, listRecentReceipts } from './receipts';
 import { createTestStore } from '../../../__tests__/support/createTestStore';
 import { TODAY } from '../../../__tests__/support/dates';
 import { listQueueRows } from '../../../__tests__/support/syncedRows';
@@ -18,8 +20,6 @@ import {
   saveExpenseCategory,
   WATER,
 } from '../../../__tests__/support/watch';
-import { applyWatchMessage } from './applyWatchMessage';
-import { findReceipt, listRecentReceipts } from './receipts';
 
 let store: Store;
 

@@ -2,6 +2,7 @@ import { addWaterEntry, listWaterEntries } from '@/storage/nutrition/waterEntrie
 import { saveProfile } from '@/storage/settings/profile';
 import { eraseMainDatabase } from '@/storage/sync/erase';
 
+import { connectWatch } from './connectWatch';
 import { TODAY } from '../../../__tests__/support/dates';
 import {
   createEntry,
@@ -13,7 +14,6 @@ import {
   startPhone,
   WATER,
 } from '../../../__tests__/support/watch';
-import { connectWatch } from './connectWatch';
 
 let phone: Awaited<ReturnType<typeof startPhone>>;
 

@@ -10,6 +10,8 @@ import { saveTargets } from '@/storage/settings/targets';
 import type { Store } from '@/storage/store';
 import { eraseMainDatabase } from '@/storage/sync/erase';
 
+import { applyWatchMessage } from './applyWatchMessage';
+import { createPhoneMessage } from './createPhoneMessage';
 import { TODAY } from '../../../__tests__/support/dates';
 import {
   encodeMessage,
@@ -24,8 +26,6 @@ import {
 import erasedPhoneMessage from '../../../targets/watch-tests/Fixtures/phone-message-erased.json';
 import phoneMessage from '../../../targets/watch-tests/Fixtures/phone-message.json';
 import watchMessage from '../../../targets/watch-tests/Fixtures/watch-message.json';
-import { applyWatchMessage } from './applyWatchMessage';
-import { createPhoneMessage } from './createPhoneMessage';
 
 const FOOD_FIELDS = {
   brand: null,

@@ -3,8 +3,8 @@ import fc from 'fast-check';
 
 import { waterEntries } from '@/storage/schema';
 
-import { ENGLISH, startPhone } from '../../../__tests__/support/watch';
 import { connectWatch } from './connectWatch';
+import { ENGLISH, startPhone } from '../../../__tests__/support/watch';
 
 const SEED = 20_270_122;
 

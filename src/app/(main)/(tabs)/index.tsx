@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { SyncNotice } from '@/components/account/SyncNotice';
 import { SpendingCard } from '@/components/finance/SpendingCard';
 import { DueHabitsCard } from '@/components/habits/DueHabitsCard';
 import { HealthSummaryCards } from '@/components/health/HealthSummaryCards';
@@ -11,7 +12,6 @@ import { PlanCard } from '@/components/plan/PlanCard';
 import { QuickAddRow } from '@/components/today/QuickAddRow';
 import { RingsCard } from '@/components/today/RingsCard';
 import { IconButton } from '@/components/ui/IconButton';
-import { SyncNotice } from '@/components/account/SyncNotice';
 import { useSelectedDate } from '@/context/selectedDate';
 
 export default function TodayScreen(): ReactElement {
