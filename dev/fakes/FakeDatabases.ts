@@ -11,6 +11,9 @@ type DatabaseFailure = (typeof DATABASE_FAILURES)[number];
 export const MAIN_DATABASE_FILE = 'rundum.db';
 export const HEALTH_CACHE_FILE = 'health-cache.db';
 
+/** A flush copies a whole database, so the next one waits this many times its duration. */
+const FLUSH_DELAY_FACTOR = 20;
+
 export interface FakeDatabases extends Databases {
   failure: FakeState<DatabaseFailure>;
   openDatabase: (fileName: string) => Promise<Database>;
@@ -25,12 +28,15 @@ export function createFakeDatabases(device: FakeDevice): FakeDatabases {
   const openDatabases = new Map<string, Database>();
   const pendingExports = new Map<string, () => Uint8Array>();
   let lastFlush: Promise<unknown> = Promise.resolve();
+  let flushDelayMs = 0;
 
   async function flushWrites(): Promise<void> {
+    const startTime = performance.now();
     const fileWrites = [...pendingExports].map(([fileName, exportBytes]) =>
       device.files.set(fileName, exportBytes()),
     );
     pendingExports.clear();
+    flushDelayMs = (performance.now() - startTime) * FLUSH_DELAY_FACTOR;
     lastFlush = Promise.all([lastFlush, ...fileWrites]);
     await lastFlush;
   }
@@ -41,7 +47,7 @@ export function createFakeDatabases(device: FakeDevice): FakeDatabases {
       const operation = /^\s*select/i.test(query) ? 'read' : 'write';
       if (failure.getValue() === operation) throw new Error(`simulated ${operation} failure`);
       if (operation === 'read') return;
-      if (pendingExports.size === 0) setTimeout(() => void flushWrites());
+      if (pendingExports.size === 0) setTimeout(() => void flushWrites(), flushDelayMs);
       pendingExports.set(fileName, () => connection.export());
     }
     return drizzle(connection, { ...DRIZZLE_OPTIONS, logger: { logQuery } });
