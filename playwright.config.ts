@@ -24,7 +24,9 @@ export default defineConfig({
   ],
   webServer: [
     {
-      command: 'go -C server run ./dev',
+      command: 'go -C server run ./dev -temporary-database',
+      // The server drops its database on SIGTERM.
+      gracefulShutdown: { signal: 'SIGTERM', timeout: 20_000 },
       env: { LISTEN_ADDRESS: API_ADDRESS },
       url: `http://${API_ADDRESS}/healthz`,
       reuseExistingServer: !process.env.CI,

@@ -14,5 +14,11 @@ it('re-renders only what shows water when water is logged', async () => {
   await pressControl('Add 250 ml of water');
 
   const renderedTexts = listTextProps().filter((props) => !previousProps.has(props));
-  expect(renderedTexts.map((props) => props.children)).toEqual(['Water', '1,750', '/ 2,500 ml', '250 ml of water added', 'Undo']);
+  expect(renderedTexts.map((props) => props.children)).toEqual([
+    'Water',
+    '1,750',
+    '/ 2,500 ml',
+    '250 ml of water added',
+    'Undo',
+  ]);
 });
