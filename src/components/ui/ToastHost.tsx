@@ -60,7 +60,7 @@ export function ToastHost(): ReactElement | null {
           numberOfLines={3}
           suppressHighlighting
           onPress={() => showToast(null)}
-          className="min-w-0 flex-1 py-3.5 pr-3"
+          className="my-3.5 min-w-0 flex-1 pr-3"
         >
           {message}
         </Text>

@@ -52,6 +52,14 @@ export function Sheet({
     if (isClosing) sheetRef.current?.forceClose();
   }, [isClosing]);
 
+  // When the window and then the content grow, the library can stop between the two positions.
+  // It ignores `snapToIndex` until its own animation has ended.
+  useEffect(() => {
+    if (isClosing) return;
+    const timer = setTimeout(() => sheetRef.current?.snapToIndex(0), 2 * SHEET_ANIMATION_MS);
+    return () => clearTimeout(timer);
+  }, [height, isClosing]);
+
   const contentStyle = {
     maxHeight: height > 0 ? height - insets.top - MIN_TOP_GAP : undefined,
     paddingBottom: Math.max(keyboardHeight + 8, insets.bottom, SCREEN_PADDING),
