@@ -10,6 +10,8 @@ import { expect, test } from './test';
 const PHONE = { width: 390, height: 844 };
 const SMALL_PHONE = { width: 320, height: 568 };
 const IDLE_PERIOD_MS = 150;
+/** A sheet pauses for one animation before it settles in a resized window. */
+const RESIZE_IDLE_PERIOD_MS = 350;
 const MAX_IDLE_WAIT_MS = 2000;
 
 /** The accessibility scan covers each language in one theme; screenshots cover both. */
@@ -27,7 +29,7 @@ interface ScreenContext {
 }
 
 /** Waits until layout and animations have stopped changing the document. */
-function waitForIdle(page: Page) {
+function waitForIdle(page: Page, periodMs = IDLE_PERIOD_MS) {
   return page.evaluate(
     ([idlePeriodMs, maxWaitMs]) =>
       new Promise((resolve) => {
@@ -39,7 +41,7 @@ function waitForIdle(page: Page) {
         }).observe(document.body, { subtree: true, childList: true, attributes: true });
         setTimeout(resolve, maxWaitMs);
       }),
-    [IDLE_PERIOD_MS, MAX_IDLE_WAIT_MS],
+    [periodMs, MAX_IDLE_WAIT_MS],
   );
 }
 
@@ -59,8 +61,8 @@ function measureHiddenHeight(page: Page) {
 async function saveScreenshots(page: Page, filePrefix: string, isFullLength: boolean) {
   for (const { width, height } of [SMALL_PHONE, PHONE]) {
     await page.setViewportSize({ width, height });
+    await waitForIdle(page, RESIZE_IDLE_PERIOD_MS);
     if (isFullLength) {
-      await waitForIdle(page);
       await page.setViewportSize({ width, height: height + (await measureHiddenHeight(page)) });
     }
     for (const colorScheme of ['light', 'dark'] as const) {
